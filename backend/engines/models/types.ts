@@ -1,0 +1,37 @@
+export interface ModelSpec {
+  /** The name on the hub. Its files live in `MODEL_DIR/<repo>/`. */
+  repo: string;
+  /** The hub is asked about one model of a family, and its answer stands for the rest. */
+  family: string;
+  files: string[];
+  licence: string;
+}
+
+export interface ModelStore {
+  /** Whether the model is on disk or can be downloaded. Starts no download. */
+  inReach(model: ModelSpec): Promise<boolean>;
+  /**
+   * The model's folder. Starts a download if needed and then throws `preparing`; throws
+   * `model_unavailable` when the model is out of reach or failed its check.
+   */
+  open(model: ModelSpec): Promise<string>;
+  /** Like `open`, but waits for the download. */
+  fetch(model: ModelSpec): Promise<string>;
+  /** Call when an engine cannot load the files: damaged ones are downloaded again. */
+  reportDamage(model: ModelSpec): Promise<void>;
+  close(): void;
+}
+
+/** One line of `models check`. */
+export interface EngineCheck {
+  engine: string;
+  state: 'passed' | 'failed' | 'not downloaded' | 'unavailable';
+  detail?: string;
+}
+
+/** What the `models` commands and a shutdown ask of every job's engines. */
+export interface ManagedEngines {
+  fetchModels(languages: string[]): Promise<void>;
+  check(): Promise<EngineCheck[]>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,38 @@
+import type { Job } from '@/backend/engines/job';
+import type { ManagedEngines } from '@/backend/engines/models/types';
+import type {
+  BlocksRequest,
+  Detection,
+  TranslatedBlock,
+  TranslatePart,
+  TranslateRequest,
+  TranslationOutcome,
+} from '@/schemas/translation';
+
+export interface Pair {
+  source: string;
+  target: string;
+}
+
+/** One model or program. Callers send all their sentences at once; the engine batches them. */
+export interface SentenceEngine {
+  translate(sentence: string, pair: Pair, job: Job): Promise<string>;
+  /** Frees its memory. The next call loads it again. */
+  stop(): void;
+}
+
+export interface Translator extends ManagedEngines {
+  /** The languages that an engine in reach translates from, and into. */
+  coverage(): Promise<{ sources: Set<string>; targets: Set<string> }>;
+  detect(text: string, hints: string[], job: Job): Promise<Detection>;
+  translateText(
+    request: TranslateRequest,
+    job: Job,
+    onPart: (part: TranslatePart) => void,
+  ): Promise<TranslationOutcome & { text: string }>;
+  translateBlocks(
+    request: BlocksRequest,
+    job: Job,
+    onBlock: (block: TranslatedBlock) => void,
+  ): Promise<TranslationOutcome & { blocks: TranslatedBlock[] }>;
+}
