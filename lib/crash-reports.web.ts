@@ -1,0 +1,2 @@
+/** The browser build sends no crash reports. */
+export function reportError(_error: unknown): void {}
