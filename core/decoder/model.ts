@@ -26,3 +26,11 @@ export const modelCardSchema = z.object({
 });
 export type ModelCard = z.infer<typeof modelCardSchema>;
 export type Architecture = ModelCard['architecture'];
+
+/** Marian's table of positions ends here, and T5 was trained on no more. */
+export const MAX_POSITIONS = 512;
+
+/** In a built graph's `distances` input: the key at this place is not attended to. */
+export const HIDDEN = -1;
+/** Added to a score or logit, it rules that choice out. */
+export const NEVER = -1e9;

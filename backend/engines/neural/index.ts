@@ -1,38 +1,142 @@
-import type { SentenceEngine } from '@/backend/engines/translation/types';
+import { EngineProcess } from '@/backend/engines/engine-process';
+import { backgroundJob, type Job } from '@/backend/engines/job';
+import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
 import type { Log } from '@/backend/log';
-import type { Architecture, ModelFile } from '@/core/decoder/model';
+import type { RunnableFiles } from './model-cache';
+import type { NeuralModel } from './model-config';
+import type { NeuralPart, NeuralRequest, Sentence } from './protocol';
+import { discardBuild, runnableFiles } from './runnable-files';
 
-export interface NeuralModel {
-  dir: string;
-  architecture: Architecture;
-}
+export { neuralFiles, type NeuralModel } from './model-config';
+export { runnableFiles };
 
 export interface NeuralEngine extends SentenceEngine {
-  /** Resident memory that its load took; 0 while it is not loaded. */
+  /** The memory that the model takes; 0 while it is not loaded. */
   memoryBytes(): number;
   /** Loads it ahead of the first sentence. */
   load(): Promise<void>;
 }
 
-const COMMON = ['config.json', 'tokenizer.json'];
-const STOCK = ['onnx/encoder_model_quantized.onnx', 'onnx/decoder_model_merged_quantized.onnx'];
+interface Waiting extends Sentence {
+  resolve(text: string): void;
+  reject(error: unknown): void;
+}
 
-export const neuralFiles = (architecture: Architecture): string[] =>
-  ({
-    t5: [...COMMON, 'model.safetensors'],
-    marian: [...COMMON, 'target.spm', ...STOCK],
-    m2m100: [...COMMON, ...STOCK],
-  })[architecture];
-
-const unbuilt = () => Promise.reject(new Failure('model_unavailable', 'No model is loaded.'));
-
-export const createNeuralEngine = (_options: NeuralModel & { log: Log }): NeuralEngine => ({
-  translate: unbuilt,
-  load: unbuilt,
-  memoryBytes: () => 0,
-  stop: () => undefined,
+// One process runs every model, a step at a time, so that they never fight for cores.
+const host = new EngineProcess<NeuralRequest, number, NeuralPart>({
+  worker: 'neural',
+  concurrency: Infinity,
+  maxWaiting: Infinity,
 });
+const loadedIds = new Set<number>();
+let nextId = 0;
 
-/** The path of each file that `loadDecoder` needs, built on first need. */
-export const runnableFiles = (_model: NeuralModel): Promise<Record<ModelFile, string>> => unbuilt();
+/** Work taken on, in characters for a pair model: a few seconds' worth on two cores. */
+const MAX_BACKLOG = 40_000;
+const COST_PER_CHARACTER = { t5: 1, marian: 1, m2m100: 8 };
+const backlog = { pro: 0, free: 0 };
+
+export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralEngine {
+  const { log, ...model } = options;
+  const gathering = new Map<AbortSignal, Waiting[]>();
+  let loading: Promise<{ id: number; files: RunnableFiles }> | undefined;
+  let id = nextId++;
+  let memoryBytes = 0;
+
+  async function open(mayRebuild = true): Promise<{ id: number; files: RunnableFiles }> {
+    const opened = { id, files: await runnableFiles(model) };
+    if (opened.id !== id) throw busy();
+    loadedIds.add(id);
+    try {
+      memoryBytes = await host.call(
+        { kind: 'translate', ...opened, sentences: [] },
+        backgroundJob(),
+      );
+      return opened;
+    } catch (error) {
+      if (!mayRebuild || !(error instanceof Failure) || error.code !== 'model_unavailable')
+        throw error;
+      log.info(`The model in ${model.dir} did not load. Preparing it again.`);
+      unload();
+      await discardBuild(model);
+      return open(false);
+    }
+  }
+
+  function load() {
+    const attempt = (loading ??= open().catch((error: unknown) => {
+      if (loading === attempt) stop();
+      if (error instanceof Error && error.cause) log.fault(`Preparing ${model.dir}`, error.cause);
+      throw error;
+    }));
+    return attempt;
+  }
+
+  function unload() {
+    if (loadedIds.delete(id)) {
+      if (loadedIds.size === 0) host.stop();
+      else host.call({ kind: 'release', id }, backgroundJob()).catch(() => undefined);
+    }
+    id = nextId++;
+    memoryBytes = 0;
+  }
+
+  function stop() {
+    loading = undefined;
+    unload();
+  }
+
+  async function send(waiting: Waiting[], job: Job) {
+    const sentences = waiting.map(({ text, pair }) => ({ text, pair }));
+    const cost =
+      COST_PER_CHARACTER[model.architecture] *
+      sentences.reduce((sum, { text }) => sum + text.length, 0);
+    const tier = job.pro ? 'pro' : 'free';
+    // Pro goes first, so free work never stands in its way.
+    if (backlog.pro + (job.pro ? 0 : backlog.free) > MAX_BACKLOG) throw busy();
+    backlog[tier] += cost;
+    try {
+      const opened = await load();
+      if (opened.id !== id) throw busy();
+      await host.call({ kind: 'translate', ...opened, sentences }, job, ({ index, text }) => {
+        if (text !== undefined) waiting[index]?.resolve(text);
+        else
+          waiting[index]?.reject(job.signal.reason ?? (opened.id === id ? untranslated() : busy()));
+      });
+    } finally {
+      backlog[tier] -= cost;
+    }
+  }
+
+  /** The sentences that a request sends in one turn of the event loop travel as one call. */
+  function gather(job: Job): Waiting[] {
+    const waiting: Waiting[] = [];
+    gathering.set(job.signal, waiting);
+    setImmediate(() => {
+      gathering.delete(job.signal);
+      send(waiting, job).catch((error: unknown) => waiting.forEach(({ reject }) => reject(error)));
+    });
+    return waiting;
+  }
+
+  return {
+    translate: (text: string, { source, target }: Pair, job: Job) =>
+      new Promise((resolve, reject) => {
+        (gathering.get(job.signal) ?? gather(job)).push({
+          text,
+          pair: { source, target },
+          resolve,
+          reject,
+        });
+      }),
+    load: async () => void (await load()),
+    memoryBytes: () => memoryBytes,
+    stop,
+  };
+}
+
+const untranslated = () =>
+  new Failure('translation_failed', 'This text could not be translated. Try rewording it.');
+const busy = () =>
+  new Failure('busy', 'The server is busy. Try again in a moment.', { retryAfterSeconds: 2 });

@@ -1,0 +1,133 @@
+import { NEVER } from '@/core/decoder/model';
+import { FLOAT, GraphWriter, INT32 } from './graph-writer';
+import {
+  tabulate,
+  type Layer,
+  type Linear,
+  type Matrix,
+  type Network,
+  type Norm,
+  type Stack,
+} from './network';
+
+/** Without VNNI, x86 sums two products of a byte and a weight in 16 bits, which this just fits. */
+const WEIGHT_LIMIT = 64;
+
+interface QuantizedRows {
+  weights: string;
+  scales: Float32Array;
+}
+
+/** The parts that the encoder and decoder share. Hidden states are `[token, channel]`. */
+export class Blocks extends GraphWriter {
+  readonly width: number;
+  readonly headSize: number;
+
+  constructor(
+    readonly network: Network,
+    private readonly stack: Stack<Layer>,
+  ) {
+    super();
+    this.width = network.embedding.columns;
+    this.headSize = this.width / network.heads;
+  }
+
+  quantized({ rows, columns, values }: Matrix, limit = WEIGHT_LIMIT): QuantizedRows {
+    const weights = new Int8Array(values.length);
+    const scales = new Float32Array(rows).map((_, row) => {
+      const [start, end] = [row * columns, (row + 1) * columns];
+      let largest = 0;
+      for (let at = start; at < end; at++) largest = Math.max(largest, Math.abs(values[at]!));
+      const scale = largest / limit || 1;
+      for (let at = start; at < end; at++) weights[at] = Math.floor(values[at]! / scale + 0.5);
+      return scale;
+    });
+    return { weights: this.constant(weights, [rows, columns]), scales };
+  }
+
+  /** The runtime transposes the weights as it loads, so one copy can also serve as an embedding. */
+  product(input: string, { weights, scales }: QuantizedRows, bias?: Float32Array): string {
+    const operands = [input, this.op('Transpose', [weights]), this.constant(scales)];
+    return this.op(
+      'DynamicQuantizeMatMul',
+      bias ? [...operands, '', this.constant(bias)] : operands,
+    );
+  }
+
+  linear(input: string, layer: Linear): string {
+    return this.product(input, this.quantized(layer), layer.bias);
+  }
+
+  embed(rows: string, { weights, scales }: QuantizedRows): string {
+    const { embeddingScale, positions } = this.network;
+    const factors = this.constant(
+      scales.map((scale) => scale * embeddingScale),
+      [scales.length, 1],
+    );
+    const embedded = this.op('Mul', [
+      this.op('Cast', [this.op('Gather', [weights, rows])], { to: FLOAT }),
+      this.op('Gather', [factors, rows]),
+    ]);
+    const places = this.input('positions', INT32);
+    if (!positions) return embedded;
+    const table = this.constant(positions.values, [positions.rows, positions.columns]);
+    return this.op('Add', [embedded, this.op('Gather', [table, places])]);
+  }
+
+  /** Turns the `distances` input, `[row, query, key]`, into what each head adds to its scores. */
+  scoreBias(nearest: number, count: number): string {
+    const { heads } = this.network;
+    const { distanceBias = () => 0 } = this.stack;
+    // `HIDDEN`, being -1, picks the last row.
+    const table = tabulate(count + 1, heads, (row, head) =>
+      row === count ? NEVER : distanceBias(nearest + row, head),
+    );
+    const bias = this.op('Gather', [
+      this.constant(table.values, [count + 1, heads]),
+      this.input('distances', INT32),
+    ]);
+    return this.op('Transpose', [bias], { perm: [0, 3, 1, 2] });
+  }
+
+  scores(queries: string, keys: string): string {
+    return this.op('FusedMatMul', [queries, keys], {
+      transB: 1,
+      alpha: this.network.attentionScale,
+    });
+  }
+
+  weights(scores: string, bias: string): string {
+    return this.op('Softmax', [this.op('Add', [scores, bias])]);
+  }
+
+  residual(hidden: string, norm: Norm, block: (input: string) => string): string {
+    if (this.stack.finalNorm) return this.op('Add', [hidden, block(this.norm(hidden, norm))]);
+    return this.norm(this.op('Add', [hidden, block(hidden)]), norm);
+  }
+
+  feedForward(hidden: string, { expand, contract, norm }: Layer['feedForward']): string {
+    return this.residual(hidden, norm, (input) => {
+      const expanded = [this.linear(input, expand)];
+      const swish = this.network.activation === 'swish';
+      return this.linear(
+        swish ? this.op('QuickGelu', expanded, { alpha: 1 }) : this.op('Relu', expanded),
+        contract,
+      );
+    });
+  }
+
+  lastHidden(hidden: string): string {
+    return this.stack.finalNorm ? this.norm(hidden, this.stack.finalNorm) : hidden;
+  }
+
+  private norm(input: string, { scale, shift }: Norm): string {
+    const attributes = { axis: -1, epsilon: this.network.normEpsilon };
+    return shift
+      ? this.op(
+          'LayerNormalization',
+          [input, this.constant(scale), this.constant(shift)],
+          attributes,
+        )
+      : this.op('SimplifiedLayerNormalization', [input, this.constant(scale)], attributes);
+  }
+}

@@ -1,0 +1,34 @@
+import { createHash } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import path from 'node:path';
+import { MODEL_FORMAT, modelCardSchema, type ModelFile } from '@/core/decoder/model';
+import { neuralFiles, STOCK_GRAPHS, type NeuralModel } from './model-config';
+
+export type RunnableFiles = Record<ModelFile, string>;
+
+export const CACHE_PREFIX = 'built-';
+
+/** Named after the format and the downloaded files, so that a change to either builds anew. */
+export async function cacheFolder({ dir, architecture }: NeuralModel): Promise<string> {
+  const files = await Promise.all(
+    neuralFiles(architecture).map((file) => stat(path.join(dir, file))),
+  );
+  const stamp = createHash('sha256').update(
+    files.map(({ size, mtimeMs }) => `${size}@${mtimeMs}`).join(),
+  );
+  return path.join(dir, `${CACHE_PREFIX}${MODEL_FORMAT}-${stamp.digest('hex').slice(0, 12)}`);
+}
+
+/** Rejects unless `folder` holds a finished build. */
+export async function filesIn(folder: string, dir: string): Promise<RunnableFiles> {
+  const card = path.join(folder, 'model.json');
+  const { graphs } = modelCardSchema.parse(JSON.parse(await readFile(card, 'utf8')));
+  const graph = (file: keyof typeof STOCK_GRAPHS) =>
+    graphs === 'built' ? path.join(folder, file) : path.join(dir, STOCK_GRAPHS[file]);
+  return {
+    'model.json': card,
+    'tokenizer.json': path.join(dir, 'tokenizer.json'),
+    'encoder.onnx': graph('encoder.onnx'),
+    'decoder.onnx': graph('decoder.onnx'),
+  };
+}

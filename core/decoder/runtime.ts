@@ -1,0 +1,52 @@
+import type { ModelCard } from './model';
+
+/** The part of ONNX Runtime's API that its Node, web and React Native packages share. */
+export interface Tensor {
+  readonly type: string;
+  readonly data: unknown;
+  readonly dims: readonly number[];
+}
+export type Tensors = Record<string, Tensor>;
+
+export interface TensorClass {
+  new (type: 'float32', data: Float32Array, dims: readonly number[]): Tensor;
+  new (type: 'int32', data: Int32Array, dims: readonly number[]): Tensor;
+  new (type: 'int64', data: BigInt64Array, dims: readonly number[]): Tensor;
+  new (type: 'bool', data: Uint8Array, dims: readonly number[]): Tensor;
+}
+
+export interface Session {
+  readonly inputNames: readonly string[];
+  run(feeds: Tensors): Promise<Tensors>;
+  release(): Promise<void>;
+}
+
+export interface Graphs {
+  card: ModelCard;
+  Tensor: TensorClass;
+  encoder: Session;
+  decoder: Session;
+}
+
+/** A sentence being translated. */
+export interface Row {
+  source: number[];
+  /** The start token, then every token written so far. */
+  written: number[];
+}
+
+/** The rows that take their steps together, with their attention caches. */
+export interface Batch<R extends Row> {
+  readonly rows: readonly R[];
+  /** Whether rows can be added after the first step. */
+  readonly joinable: boolean;
+  add(rows: R[]): Promise<void>;
+  /** The likeliest next token of each row. */
+  step(): Promise<ArrayLike<number>>;
+  retire(isDone: (row: R) => boolean): void;
+}
+
+export const floatsOf = (tensors: Tensors, name: string) => tensors[name]?.data as Float32Array;
+
+export const longest = <T>(items: readonly T[], lengthOf: (item: T) => number): number =>
+  items.reduce((most, item) => Math.max(most, lengthOf(item)), 0);
