@@ -3,11 +3,15 @@ export interface ModelSpec {
   repo: string;
   /** The hub is asked about one model of a family, and its answer stands for the rest. */
   family: string;
+  /** The model that is asked about for the family, where that is not this one. */
+  askedAbout?: string;
   files: string[];
   licence: string;
 }
 
 export interface ModelStore {
+  /** The model's folder, if all its files are there. Asks the hub nothing. */
+  onDisk(model: ModelSpec): string | undefined;
   /** Whether the model is on disk or can be downloaded. Starts no download. */
   inReach(model: ModelSpec): Promise<boolean>;
   /**
@@ -19,6 +23,8 @@ export interface ModelStore {
   fetch(model: ModelSpec): Promise<string>;
   /** Call when an engine cannot load the files: damaged ones are downloaded again. */
   reportDamage(model: ModelSpec): Promise<void>;
+  /** Puts a model that failed its check out of reach for a day, or until a restart. */
+  reject(model: ModelSpec, reason: string): void;
   close(): void;
 }
 
