@@ -13,11 +13,14 @@ interface TokenizerFile {
 /** Text to a model's pieces and back. Nothing that a user types becomes a control token. */
 export class Vocabulary {
   private readonly tokenizer: Tokenizer;
+  /** Such a model matches any piece of its vocabulary in the text, control tokens too. */
+  private readonly unigram: boolean;
 
   constructor(tokenizerJson: string) {
     const file = JSON.parse(tokenizerJson) as TokenizerFile;
+    this.unigram = file.model.type === 'Unigram';
     // The opus-mt conversions all name piece 2 as the unknown one, which is really a common mark.
-    if (file.model.type === 'Unigram') {
+    if (this.unigram) {
       file.model.unk_id = file.model.vocab.findIndex(([piece]) => piece === UNKNOWN);
     }
     this.tokenizer = new Tokenizer(file, {});
@@ -32,7 +35,7 @@ export class Vocabulary {
     const { normalizer, pre_tokenizer, model } = this.tokenizer;
     const normalized = normalizer ? normalizer(text) : text;
     return model!(pre_tokenizer ? pre_tokenizer(normalized) : [normalized]).flatMap((piece) =>
-      CONTROL.test(piece) && piece !== UNKNOWN ? [...piece] : [piece],
+      this.unigram && CONTROL.test(piece) ? [...piece] : [piece],
     );
   }
 
