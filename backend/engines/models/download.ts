@@ -1,8 +1,7 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open, rename, rm, statfs } from 'node:fs/promises';
+import { mkdir, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { tryLock } from 'fs-native-extensions';
+import { lock } from 'proper-lockfile';
 import * as z from 'zod';
 import { digestOf, readNote, sizeOf, writeNote } from './files';
 import { hubFileSchema, HubRefusal, type Hub, type HubFile } from './hub';
@@ -11,7 +10,7 @@ import type { ModelSpec } from './types';
 const MANIFEST = '.manifest.json';
 const manifestSchema = z.object({ version: z.literal(1), files: z.array(hubFileSchema) });
 const FRUITLESS_TRIES = 2;
-const LOCK_POLL_MS = 200;
+const UNTIL_FREE = { retries: 3_600, minTimeout: 200, maxTimeout: 1_000 };
 /** Left free, so that a download never starves the database of space. */
 const SPARE_BYTES = 200e6;
 
@@ -36,14 +35,14 @@ async function isIntact(file: string, { size, digest }: HubFile): Promise<boolea
 
 /** Files get their names only once whole and checked. Instances that share the folder take turns. */
 export async function downloadModel(download: Download): Promise<void> {
-  const { model, dir, signal } = download;
+  const { model, dir } = download;
   await mkdir(dir, { recursive: true });
-  const lock = await open(path.join(dir, '.lock'), 'a');
+  // Should two write at once after all, the checksum catches it.
+  const release = await lock(dir, { retries: UNTIL_FREE, onCompromised: () => undefined });
   try {
-    while (!tryLock(lock.fd)) await sleep(LOCK_POLL_MS, undefined, { signal });
     if (!hasFiles(model, dir)) await downloadMissingFiles(download);
   } finally {
-    await lock.close();
+    await release().catch(() => undefined);
   }
 }
 
