@@ -1,9 +1,15 @@
-import type { Usage } from '@/schemas/usage';
+import type { Entitlement } from '@/schemas/entitlement';
+import type { Usage, UsageReport } from '@/schemas/usage';
 
 /** Who is asking. `identify` puts it on the request as `caller`. */
 export interface Caller {
   userId: string;
   isPro: boolean;
+  /** Null for an anonymous identity. */
+  email: string | null;
+  sessionId: string;
+  utcOffset: number;
+  entitlement: Entitlement;
 }
 
 export interface CallerEnv {
@@ -20,6 +26,15 @@ export interface Meter {
     operation: { operationId?: string; texts: string[]; signal: AbortSignal },
     work: () => Promise<Result>,
   ): Promise<Result & { usage: Usage }>;
-  /** Throws `daily_limit` or `rate_limited` unless the caller may have a photo read. */
-  admitPhoto(caller: Caller, operationId?: string): Promise<void>;
+  /**
+   * Runs `read` if the caller may have a photo read, or throws `daily_limit` or `rate_limited`.
+   * A reading that fails is given back.
+   */
+  admitPhoto<Result>(
+    caller: Caller,
+    operationId: string | undefined,
+    read?: () => Promise<Result>,
+  ): Promise<Result>;
+  report(caller: Caller, report: UsageReport): Promise<Usage>;
+  usage(caller: Caller): Promise<Usage>;
 }

@@ -1,0 +1,40 @@
+import { DAY_MS } from '@/core/usage';
+import type { Entitlement } from '@/schemas/entitlement';
+
+export const KEYBOARD_TRUST_MS = 7 * DAY_MS;
+
+/** What the phone knows of the real time, given that its own clock can be set to anything. */
+export interface TrustedClock {
+  /** Added to the phone's clock. */
+  correction: number;
+  latest: number;
+}
+
+export const UNCHECKED_CLOCK: TrustedClock = { correction: 0, latest: 0 };
+
+/**
+ * Reads the time into `latest`; keep the result. A clock that was set back is not believed: time
+ * goes on from the latest seen.
+ */
+export function readClock({ correction, latest }: TrustedClock, phoneNow: number): TrustedClock {
+  const now = Math.max(latest, phoneNow + correction);
+  return { correction: now - phoneNow, latest: now };
+}
+
+/** The server's time repairs a clock that is wrong in either direction. */
+export const syncClock = (serverTime: string, phoneNow: number): TrustedClock => ({
+  correction: Date.parse(serverTime) - phoneNow,
+  latest: Date.parse(serverTime),
+});
+
+type Cached = Pick<Entitlement, 'isPro' | 'expiresAt' | 'checkedAt'>;
+
+/** Until when the app may treat its cached entitlement as Pro; 0 if it is not. */
+export const proUntil = (cached: Cached | null): number =>
+  cached?.isPro && cached.expiresAt ? Date.parse(cached.expiresAt) : 0;
+
+export const isProAt = (cached: Cached | null, now: number): boolean => now < proUntil(cached);
+
+/** Until when the keyboard may trust its copy without asking the backend. */
+export const keyboardProUntil = (cached: Cached | null): number =>
+  cached ? Math.min(proUntil(cached), Date.parse(cached.checkedAt) + KEYBOARD_TRUST_MS) : 0;
