@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
-import { mkdir, rename, rm, statfs } from 'node:fs/promises';
+import { mkdir, open, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
-import { lock } from 'proper-lockfile';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { tryLock } from 'fs-native-extensions';
 import * as z from 'zod';
 import { digestOf, readNote, sizeOf, writeNote } from './files';
 import { hubFileSchema, HubRefusal, type Hub, type HubFile } from './hub';
@@ -10,7 +11,7 @@ import type { ModelSpec } from './types';
 const MANIFEST = '.manifest.json';
 const manifestSchema = z.object({ version: z.literal(1), files: z.array(hubFileSchema) });
 const FRUITLESS_TRIES = 2;
-const UNTIL_FREE = { retries: 3_600, minTimeout: 200, maxTimeout: 1_000 };
+const LOCK_POLL_MS = 200;
 /** Left free, so that a download never starves the database of space. */
 const SPARE_BYTES = 200e6;
 
@@ -35,14 +36,14 @@ async function isIntact(file: string, { size, digest }: HubFile): Promise<boolea
 
 /** Files get their names only once whole and checked. Instances that share the folder take turns. */
 export async function downloadModel(download: Download): Promise<void> {
-  const { model, dir } = download;
+  const { model, dir, signal } = download;
   await mkdir(dir, { recursive: true });
-  // Should two write at once after all, the checksum catches it.
-  const release = await lock(dir, { retries: UNTIL_FREE, onCompromised: () => undefined });
+  const lock = await open(path.join(dir, '.lock'), 'a');
   try {
+    while (!tryLock(lock.fd)) await sleep(LOCK_POLL_MS, undefined, { signal });
     if (!hasFiles(model, dir)) await downloadMissingFiles(download);
   } finally {
-    await release().catch(() => undefined);
+    await lock.close();
   }
 }
 
