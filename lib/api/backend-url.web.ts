@@ -1,0 +1,1 @@
+export const backendUrl = globalThis.location.origin;

@@ -1,0 +1,12 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link or a reload has nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export type PaywallReason = 'onboarding' | 'limit' | 'tutor' | 'keyboard' | 'settings';
+
+export const openPaywall = (reason: PaywallReason): void =>
+  router.push({ pathname: '/paywall', params: { reason } });

@@ -1,0 +1,27 @@
+import { defineStrings } from './i18n';
+
+export const { t: common, useT: useCommon } = defineStrings('common', {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  clear: 'Clear',
+  copied: 'Copied',
+  copyFailed: 'The text could not be copied',
+  delete: 'Delete',
+  done: 'Done',
+  loading: 'Loading',
+  retry: 'Retry',
+  undo: 'Undo',
+  settings: 'Settings',
+  openSettings: 'Open Settings',
+  browserPermissions: "Allow it in your browser's site settings, next to the address.",
+  offline: 'Offline. Your phrasebook and downloaded languages still work.',
+  saveFailed: 'This could not be saved. Free some space on your device, or clear your history.',
+  crashTitle: 'Something went wrong',
+  crashBody: 'Your saved phrases and history are safe.',
+  tabTranslate: 'Translate',
+  tabPhrasebook: 'Phrasebook',
+  tabTutor: 'Tutor',
+  notFoundTitle: 'Page not found',
+  notFoundAction: 'Go to Translate',
+});
