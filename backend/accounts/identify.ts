@@ -20,7 +20,7 @@ function sentOffset(c: Context): number | undefined {
   throw new Failure('bad_request', 'X-Utc-Offset must be whole minutes, from -720 to 840.');
 }
 
-export function createIdentifier(db: Database, sandbox: boolean, clock: () => number) {
+export function createIdentifier(db: Database, sandbox: boolean) {
   // One indexed query and no cache, so a sign-out or refund holds at once on every instance.
   const findSession = db
     .select({
@@ -53,7 +53,7 @@ export function createIdentifier(db: Database, sandbox: boolean, clock: () => nu
     const records = rows.flatMap(({ record }) =>
       record && (sandbox || record.store !== 'sandbox') ? record : [],
     );
-    const entitlement = entitlementFrom(records, clock());
+    const entitlement = entitlementFrom(records, Date.now());
     const email = row.anonymous ? null : row.email;
     return { sessionId, userId, email, utcOffset, entitlement, isPro: entitlement.isPro };
   }

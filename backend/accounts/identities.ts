@@ -10,6 +10,9 @@ import type { Auth, Proof } from './auth';
 import { hashToken } from './identify';
 import type { Caller } from './types';
 
+// A phone may lie in a drawer for years. A session ends by signing out or deleting the account.
+const NEVER = new Date('9999-01-01');
+
 async function carryCount(tx: Database, from: Caller, toId: string) {
   const rows = await tx
     .select()
@@ -47,7 +50,10 @@ export function createIdentities(db: Database, auth: Auth) {
     db.transaction(async (tx): Promise<Identity> => {
       const sessionToken = randomBytes(32).toString('base64url');
       const hash = hashToken(sessionToken);
-      await tx.update(sessions).set({ token: hash }).where(eq(sessions.token, token));
+      await tx
+        .update(sessions)
+        .set({ token: hash, expiresAt: NEVER })
+        .where(eq(sessions.token, token));
       await tx.insert(ledgers).values({ userId, ledger: EMPTY_LEDGER }).onConflictDoNothing();
       if (previous) {
         await carryCount(tx, previous, userId);

@@ -1,4 +1,5 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { setInterval } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Failure } from '@/backend/failure';
 import type { Log } from '@/backend/log';
@@ -25,13 +26,13 @@ const callOf = (operationId: string, texts: string[]): rules.Call => ({
     createHmac('sha256', operationId.toLowerCase()).update(piece).digest('base64url').slice(0, 6),
 });
 
-export function createMeter(ledgers: Ledgers, clock: () => number, log: Log): Meter {
-  const momentOf = ({ utcOffset }: Caller) => ({ now: clock(), utcOffset });
+export function createMeter(ledgers: Ledgers, log: Log): Meter {
+  const momentOf = ({ utcOffset }: Caller) => ({ now: Date.now(), utcOffset });
   const usageOf = (caller: Caller, ledger: rules.Ledger) =>
     rules.usageOf(ledger, momentOf(caller), caller.isPro);
   const usage = async (caller: Caller) => usageOf(caller, await ledgers.read(caller.userId));
   const untilReset = (caller: Caller, ledger: rules.Ledger) => ({
-    retryAfterSeconds: (Date.parse(usageOf(caller, ledger).resetsAt) - clock()) / 1000,
+    retryAfterSeconds: (Date.parse(usageOf(caller, ledger).resetsAt) - Date.now()) / 1000,
   });
   const dailyLimit = (caller: Caller, ledger: rules.Ledger) =>
     new Failure(
@@ -69,8 +70,8 @@ export function createMeter(ledgers: Ledgers, clock: () => number, log: Log): Me
       if (charge.counted) return { ...(await work()), usage: await usage(caller) };
 
       const release = () =>
-        tryChange(caller, (now) => rules.release(now, charge, call.id, clock()));
-      const renew = () => tryChange(caller, (now) => rules.renew(now, charge, call.id, clock()));
+        tryChange(caller, (now) => rules.release(now, charge, call.id, Date.now()));
+      const renew = () => tryChange(caller, (now) => rules.renew(now, charge, call.id, Date.now()));
       const renewing = setInterval(() => void renew(), rules.HOLD_MS / 3).unref();
       try {
         const result = await work();
@@ -108,7 +109,7 @@ export function createMeter(ledgers: Ledgers, clock: () => number, log: Log): Me
       if (caller.isPro) return usage(caller);
       const report = { day, operations: operationIds.map(storedId) };
       const ledger = await ledgers.change(caller.userId, (stored) =>
-        rules.addReported(rules.tidy(stored, clock()), report, momentOf(caller)),
+        rules.addReported(rules.tidy(stored, Date.now()), report, momentOf(caller)),
       );
       return usageOf(caller, ledger);
     },

@@ -22,6 +22,13 @@ export const accountSettings = {
   INSTALLS_PER_HOUR: perHour(1_000).describe('New identities from one address'),
   SIGN_INS_PER_HOUR: perHour(600).describe('Sign-ins and sign-ups from one address'),
   WRONG_PASSWORDS_PER_HOUR: perHour(20).describe('Wrong passwords for one email address'),
+  APP_ID: z.string().default('com.translatoraitutor.app').describe("The app's bundle id"),
+  APP_STORE_ROOT_CERTIFICATE: z
+    .string()
+    .optional()
+    .describe('File with Apple Root CA - G3; accepts App Store purchases'),
+  APP_STORE_WEEKLY_PRODUCT: z.string().default('pro.weekly').describe('Id of the weekly plan'),
+  APP_STORE_ANNUAL_PRODUCT: z.string().default('pro.annual').describe('Id of the annual plan'),
   APPLE_CLIENT_ID: z.string().optional().describe('Bundle id; accepts Sign in with Apple tokens'),
   GOOGLE_CLIENT_ID: z.string().optional().describe('OAuth client id; accepts Google ID tokens'),
 };

@@ -4,7 +4,7 @@ import { Failure } from '@/backend/failure';
 import type { Database } from '@/backend/store';
 import { users } from '@/backend/store/auth-tables';
 import { holders, subscriptions } from '@/backend/store/product-tables';
-import { claim, inherit, type Holders, type Person } from '@/core/entitlement';
+import { inherit, type Holders, type Person } from '@/core/entitlement';
 import type { StoreRecord } from './store-record';
 
 export interface Holding<Record> {
@@ -14,11 +14,8 @@ export interface Holding<Record> {
 
 export const personOf = ({ userId, email }: Caller): Person => ({ id: userId, anonymous: !email });
 
-export function claimFor(caller: Caller, current: Holders, transfer?: boolean): Holders {
-  const claimed = claim(current, personOf(caller), transfer);
-  if (claimed) return claimed;
-  throw new Failure('owned_by_other', 'This subscription belongs to another account.');
-}
+export const ownedByOther = () =>
+  new Failure('owned_by_other', 'This subscription belongs to another account.');
 
 async function readHolders(tx: Database, id: string): Promise<Holders> {
   const rows = await tx

@@ -3,10 +3,10 @@ import type { Caller } from '@/backend/accounts/types';
 import { Failure } from '@/backend/failure';
 import type { Database } from '@/backend/store';
 import { subscriptions } from '@/backend/store/product-tables';
-import { holds } from '@/core/entitlement';
+import { claim, holds } from '@/core/entitlement';
 import { planSchema, type Plan } from '@/schemas/entitlement';
 import type { SandboxEvent, SandboxPurchaseReply, SandboxStore } from '@/schemas/purchases';
-import { changeHolding, claimFor, heldBy, personOf } from './holdings';
+import { changeHolding, heldBy, ownedByOther, personOf } from './holdings';
 import {
   applyEvent,
   buy,
@@ -43,7 +43,7 @@ function viewOf(stored: SandboxAccount, now: number): SandboxStore {
 }
 
 /** The sandbox store. `pay` is the store's half of a purchase and `verify` the backend's. */
-export function createSandbox(db: Database, clock: () => number) {
+export function createSandbox(db: Database) {
   async function locate(caller: Caller, { storeAccount }: Customer) {
     const held = storeAccount ? [] : await heldBy(db, caller.userId);
     // A named store account is a UUID, so nobody can name another user's own.
@@ -55,11 +55,11 @@ export function createSandbox(db: Database, clock: () => number) {
   async function view(caller: Caller, customer: Customer): Promise<SandboxStore> {
     const { id, initial } = await locate(caller, customer);
     const [row] = await db.select().from(subscriptions).where(eq(subscriptions.id, id));
-    return viewOf(row?.record.store === 'sandbox' ? row.record : initial, clock());
+    return viewOf(row?.record.store === 'sandbox' ? row.record : initial, Date.now());
   }
 
   async function pay(caller: Caller, order: Customer & { plan: Plan }) {
-    const now = clock();
+    const now = Date.now();
     const paid = await changeHolding(db, await locate(caller, order), ({ record, holders }) => {
       const subscribed = isSubscribed(record, now);
       // Only someone who has this subscription may change its plan; others are sent to restore it.
@@ -79,10 +79,12 @@ export function createSandbox(db: Database, clock: () => number) {
 
   async function verify(caller: Caller, request: Customer & { transfer?: boolean }) {
     await changeHolding(db, await locate(caller, request), ({ record, holders }) => {
-      if (!isSubscribed(record, clock())) {
+      if (!isSubscribed(record, Date.now())) {
         throw new Failure('invalid_receipt', 'This store account has no active subscription.');
       }
-      return { record, holders: claimFor(caller, holders, request.transfer) };
+      const claimed = claim(holders, personOf(caller), request.transfer);
+      if (!claimed) throw ownedByOther();
+      return { record, holders: claimed };
     });
   }
 
@@ -96,7 +98,7 @@ export function createSandbox(db: Database, clock: () => number) {
   }
 
   async function apply(caller: Caller, event: SandboxEvent): Promise<SandboxStore> {
-    const now = clock();
+    const now = Date.now();
     const { record } = await changeHolding(db, await locate(caller, event), (current) => ({
       ...current,
       record: applyEvent(current.record, event, now),

@@ -1,10 +1,11 @@
 import { Hono, type Context } from 'hono';
+import * as z from 'zod';
 import type { CallerEnv } from '@/backend/accounts/types';
 import { readJson } from '@/backend/middleware/input';
 import type { Services } from '@/backend/services';
 import { providerTokenSchema, signInSchema, signUpSchema, type Account } from '@/schemas/account';
 import { usageReportSchema } from '@/schemas/usage';
-import * as z from 'zod';
+import { accountPage } from './account-page';
 import { purchaseRoutes } from './purchases';
 
 export function accountRoutes(services: Services) {
@@ -44,5 +45,6 @@ export function accountRoutes(services: Services) {
     .post('/usage', identify, async (c) =>
       c.json(await meter.report(c.var.caller, await readJson(c, usageReportSchema))),
     )
+    .route('/', accountPage(services))
     .route('/', purchaseRoutes(services));
 }

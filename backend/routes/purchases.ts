@@ -9,6 +9,7 @@ import {
   sandboxEventSchema,
   sandboxPurchaseSchema,
   sandboxQuerySchema,
+  storeNotificationSchema,
 } from '@/schemas/purchases';
 
 function sandboxRoutes({ accounts: { identify, sandbox } }: Services) {
@@ -25,7 +26,13 @@ function sandboxRoutes({ accounts: { identify, sandbox } }: Services) {
 }
 
 export function purchaseRoutes(services: Services) {
-  const { identify, requireCaller, meter, sandbox } = services.accounts;
+  const { identify, requireCaller, meter, sandbox, appStore } = services.accounts;
+
+  // Not `invalid_receipt`: the phone and the store must keep what was paid for, and send it again.
+  function requireAppStore() {
+    if (appStore) return appStore;
+    throw new Failure('busy', 'This server is not set up for App Store purchases yet.');
+  }
 
   const replyFor = async (caller: Caller): Promise<EntitlementReply> => ({
     ...caller.entitlement,
@@ -40,10 +47,15 @@ export function purchaseRoutes(services: Services) {
     )
     .post('/purchases', identify, async (c) => {
       const request = await readJson(c, purchaseRequestSchema);
-      if (request.store === 'sandbox' && services.config.sandbox) {
-        await sandbox.purchase(c.var.caller, request);
-      } else throw new Failure('invalid_receipt', 'This server does not accept test purchases.');
+      if (request.store === 'app_store') await requireAppStore().purchase(c.var.caller, request);
+      else if (services.config.sandbox) await sandbox.purchase(c.var.caller, request);
+      else throw new Failure('invalid_receipt', 'This server does not accept sandbox purchases.');
       return c.json(await replyFor(await requireCaller(c)));
+    })
+    .post('/purchases/app-store/notifications', async (c) => {
+      const { signedPayload } = await readJson(c, storeNotificationSchema);
+      await requireAppStore().notify(signedPayload);
+      return c.json({});
     });
   return services.config.sandbox ? routes.route('/', sandboxRoutes(services)) : routes;
 }

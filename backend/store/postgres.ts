@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Log } from '@/backend/log';
+import { openPool } from './pool';
 
 const MIGRATION_LOCK = 7_412_001;
 // Under the app's 8 s, so that a database that hangs is reported as `busy`.
@@ -28,14 +29,10 @@ export async function openPostgres(
   log: Log,
 ) {
   await migrateAlone(connectionString, migrations);
-  const pool = new pg.Pool({
-    connectionString,
+  const timeouts = {
     connectionTimeoutMillis: TIMEOUT_MS,
     query_timeout: TIMEOUT_MS,
     idle_in_transaction_session_timeout: 2 * TIMEOUT_MS,
-  });
-  // Without listeners, a connection that the server drops would end this process.
-  pool.on('error', (error) => log.fault('Database connection', error));
-  pool.on('connect', (client) => client.on('error', () => undefined));
-  return { db: drizzle(pool, { casing: 'snake_case' }), close: () => pool.end() };
+  };
+  return openPool({ connectionString, ...timeouts }, log);
 }
