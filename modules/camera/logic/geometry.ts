@@ -1,0 +1,173 @@
+import type { Point, RecognizedLine } from '@/schemas/recognition';
+
+export type Corners = RecognizedLine['corners'];
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle around the centre `x`, `y`, turned clockwise by `angle` radians. */
+export interface Box extends Size {
+  x: number;
+  y: number;
+  angle: number;
+}
+
+/** A place and a direction to measure from. */
+export type Frame = Pick<Box, 'x' | 'y' | 'angle'>;
+
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+export const QUARTER_TURN = Math.PI / 2;
+
+export function clamp(value: number, least: number, most: number): number {
+  'worklet';
+  return Math.min(most, Math.max(least, value));
+}
+
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+export const median = (values: number[]) =>
+  [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+
+/** The shortest turn from one direction to another. */
+export const turnBetween = (from: number, to: number) =>
+  to - from - 2 * Math.PI * Math.round((to - from) / (2 * Math.PI));
+
+export function toFrame(frame: Frame, points: Point[]): Point[] {
+  const [cos, sin] = [Math.cos(frame.angle), Math.sin(frame.angle)];
+  return points.map((point) => {
+    const x = point[0] - frame.x;
+    const y = point[1] - frame.y;
+    return [x * cos + y * sin, y * cos - x * sin];
+  });
+}
+
+export function fromFrame(frame: Frame, x: number, y: number): Point {
+  const cos = Math.cos(frame.angle);
+  const sin = Math.sin(frame.angle);
+  return [frame.x + x * cos - y * sin, frame.y + x * sin + y * cos];
+}
+
+export function cornersOf(box: Box): Corners {
+  const x = box.width / 2;
+  const y = box.height / 2;
+  return [
+    fromFrame(box, -x, -y),
+    fromFrame(box, x, -y),
+    fromFrame(box, x, y),
+    fromFrame(box, -x, y),
+  ];
+}
+
+export function boundsOf(points: Point[]): Bounds {
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const point of points) {
+    bounds.left = Math.min(bounds.left, point[0]);
+    bounds.right = Math.max(bounds.right, point[0]);
+    bounds.top = Math.min(bounds.top, point[1]);
+    bounds.bottom = Math.max(bounds.bottom, point[1]);
+  }
+  return bounds;
+}
+
+export const boundsIn = (frame: Frame, boxes: Box[]) =>
+  boundsOf(toFrame(frame, boxes.flatMap(cornersOf)));
+
+export const ownBounds = ({ width, height }: Size): Bounds => ({
+  left: -width / 2,
+  top: -height / 2,
+  right: width / 2,
+  bottom: height / 2,
+});
+
+export const sizeOf = ({ left, top, right, bottom }: Bounds): Size => ({
+  width: right - left,
+  height: bottom - top,
+});
+
+export function boxAt(frame: Frame, bounds: Bounds): Box {
+  const { left, top, right, bottom } = bounds;
+  const [x, y] = fromFrame(frame, (left + right) / 2, (top + bottom) / 2);
+  return { x, y, width: right - left, height: bottom - top, angle: frame.angle };
+}
+
+/** The smallest box at `angle` that holds the points. */
+export function boxAround(points: Point[], angle: number): Box {
+  const frame = { x: 0, y: 0, angle };
+  return boxAt(frame, boundsOf(toFrame(frame, points)));
+}
+
+/** Takes the tilt from the longer pair of edges, which perspective and noise disturb least. */
+export function boxFromCorners(corners: Corners): Box {
+  const [a, b, c, d] = corners;
+  const across: Point = [b[0] - a[0] + c[0] - d[0], b[1] - a[1] + c[1] - d[1]];
+  const down: Point = [d[0] - a[0] + c[0] - b[0], d[1] - a[1] + c[1] - b[1]];
+  const [x, y] = Math.hypot(...across) >= Math.hypot(...down) ? across : [down[1], -down[0]];
+  return boxAround(corners, Math.atan2(y, x));
+}
+
+/** The same area, with its width measured along another of its edges. */
+export const turned = (box: Box, quarters: 1 | -1): Box => ({
+  ...box,
+  width: box.height,
+  height: box.width,
+  angle: box.angle + quarters * QUARTER_TURN,
+});
+
+function keepWhere(polygon: Point[], depth: (point: Point) => number): Point[] {
+  const kept: Point[] = [];
+  polygon.forEach((from, index) => {
+    const to = polygon[(index + 1) % polygon.length] ?? from;
+    const start = depth(from);
+    const end = depth(to);
+    if (start > 0) kept.push(from);
+    if (start > 0 !== end > 0) {
+      const share = start / (start - end);
+      kept.push([from[0] + share * (to[0] - from[0]), from[1] + share * (to[1] - from[1])]);
+    }
+  });
+  return kept;
+}
+
+export const boundsMeet = (a: Bounds, b: Bounds) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+/** The part of a convex polygon inside the bounds; empty if there is none. */
+export function clip(polygon: Point[], bounds: Bounds): Point[] {
+  if (!boundsMeet(boundsOf(polygon), bounds)) return [];
+  let part = keepWhere(polygon, (point) => point[0] - bounds.left);
+  part = keepWhere(part, (point) => bounds.right - point[0]);
+  part = keepWhere(part, (point) => point[1] - bounds.top);
+  return keepWhere(part, (point) => bounds.bottom - point[1]);
+}
+
+export const areaOf = ({ width, height }: Size) => width * height;
+
+export function sharedArea(a: Box, b: Box): number {
+  const shared = clip(toFrame(a, cornersOf(b)), ownBounds(a));
+  const doubled = shared.map(([x, y], index) => {
+    const [nextX, nextY] = shared[(index + 1) % shared.length] ?? [x, y];
+    return x * nextY - nextX * y;
+  });
+  return Math.abs(sum(doubled)) / 2;
+}
+
+/** The direction that most of the boxes' length follows. */
+export function mainAngle(boxes: Box[]): number {
+  const mean = Math.atan2(
+    sum(boxes.map(({ angle, width }) => width * Math.sin(angle))),
+    sum(boxes.map(({ angle, width }) => width * Math.cos(angle))),
+  );
+  const byAngle = [...boxes].sort(
+    (a, b) => turnBetween(mean, a.angle) - turnBetween(mean, b.angle),
+  );
+  let rest = sum(boxes.map(({ width }) => width)) / 2;
+  return byAngle.find(({ width }) => (rest -= width) <= 0)?.angle ?? 0;
+}

@@ -1,0 +1,189 @@
+import { boundsIn, turnBetween } from './geometry';
+import { indexByPlace } from './nearby';
+import { chains, type Piece } from './pieces';
+import { isAllCapitals, joinText, readsRightToLeft, SQUARE_GLYPH, UNSPACED_GLYPH } from './scripts';
+import { textWidth } from './text-width';
+import {
+  endsInHyphen,
+  endsMidPhrase,
+  endsSentence,
+  startsInLowerCase,
+  startsListItem,
+  startsWithLinkWord,
+} from './wording';
+
+export type Alignment = 'left' | 'center' | 'right';
+
+/** Lines that read as one text. */
+export interface Paragraph {
+  lines: [Piece, ...Piece[]];
+  text: string;
+  align: Alignment;
+}
+
+/** How a line sits under another; distances are in line heights. */
+interface Step {
+  above: Piece;
+  below: Piece;
+  gap: number;
+  shift: Record<Alignment, number>;
+}
+
+function stepBetween(above: Piece, below: Piece): Step | undefined {
+  if (above === below || Math.abs(turnBetween(above.box.angle, below.box.angle)) > 0.15) return;
+  const { left, top, right, bottom } = boundsIn(above.box, [below.box]);
+  const half = above.box.width / 2;
+  const height = Math.min(above.box.height, below.box.height);
+  const middle = (top + bottom) / 2;
+  const shared = Math.min(right, half) - Math.max(left, -half);
+  if (middle < 0.5 * height || shared < 0.4 * Math.min(above.box.width, below.box.width)) return;
+  return {
+    above,
+    below,
+    gap: (middle - (above.box.height + below.box.height) / 2) / height,
+    shift: {
+      left: Math.abs(left + half) / height,
+      center: Math.abs(left + right) / 2 / height,
+      right: Math.abs(right - half) / height,
+    },
+  };
+}
+
+/** The step from each line to the one right under it, where each is the other's nearest. */
+function findSteps(lines: Piece[]): Step[] {
+  const near = indexByPlace(lines, ({ box }) => box);
+  const [tops, bottoms] = [new Set<Piece>(), new Set<Piece>()];
+  return lines
+    .flatMap((above) =>
+      near(above.box, 0, 2.5 * above.box.height).flatMap(
+        (below) => stepBetween(above, below) ?? [],
+      ),
+    )
+    .sort((a, b) => a.gap - b.gap)
+    .filter(({ above, below }) => {
+      const free = !tops.has(above) && !bottoms.has(below);
+      tops.add(above);
+      bottoms.add(below);
+      return free;
+    });
+}
+
+const ratio = (a: number, b: number) => Math.max(a, b) / Math.min(a, b);
+const glyphSize = ({ box, text }: Piece) => box.width / textWidth(text);
+const scriptOf = (text: string) =>
+  [SQUARE_GLYPH, /\p{Lo}/u, /\p{Script=Cyrillic}/u].findIndex((script) => script.test(text));
+
+/** Whether two lines are set like lines of one paragraph, whatever they say. */
+function setAlike({ above, below, gap, shift }: Step): boolean {
+  const heights = ratio(above.box.height, below.box.height);
+  const glyphs = ratio(glyphSize(above), glyphSize(below));
+  // Ascenders change a box's height and spacing its width, so one measure alone proves little.
+  const sameType = heights < 1.7 && glyphs < 1.6 && (heights < 1.2 || glyphs < 1.15);
+  return (
+    gap < 1.1 &&
+    (sameType || (endsInHyphen(above.text) && heights < 1.5)) &&
+    Math.min(shift.left, shift.center, shift.right) < 2.5 &&
+    scriptOf(above.text) === scriptOf(below.text)
+  );
+}
+
+const firstWordWidth = (line: Piece) =>
+  glyphSize(line) *
+  (UNSPACED_GLYPH.test(line.text) ? 1 : textWidth(`${line.text.split(' ', 1).join('')} `));
+
+/** What a run of lines set alike says about all of its line ends. */
+function describeStack(stack: Piece[], priced: Set<Piece>, steps: Map<Piece, Step>) {
+  const texts = stack.map(({ text }) => text);
+  const unpriced = !stack.some((line) => priced.has(line));
+  const centred = stack.slice(1).every((line) => (steps.get(line)?.shift.center ?? 0) < 0.6);
+  const closed = texts.filter(endsSentence).length;
+  return {
+    width: Math.max(...stack.map(({ box }) => box.width)),
+    lowerCaseList: texts.every(startsInLowerCase) && !texts.some(endsMidPhrase),
+    prose: texts.some((text) => /[,，、。،]|[.!?] /.test(text)) || closed > 0,
+    oneSentence:
+      unpriced &&
+      ((stack.length <= 5 && closed === 1 && endsSentence(texts.join(''))) ||
+        (stack.length === 3 && closed === 0 && texts.map(startsInLowerCase).indexOf(true) === 1)),
+    shortNotice:
+      unpriced &&
+      stack.length <= 3 &&
+      texts.every(isAllCapitals) &&
+      (centred || texts.slice(1).some(startsWithLinkWord)),
+    pair: unpriced && stack.length === 2,
+  };
+}
+
+/** Whether the lower line carries on the upper one's sentence, rather than starting a new item. */
+function continues(
+  step: Step,
+  stepBefore: Step | undefined,
+  stack: ReturnType<typeof describeStack>,
+  priced: Set<Piece>,
+): boolean {
+  const { above, below } = step;
+  if (startsListItem(below.text) || (priced.has(above) && priced.has(below))) return false;
+  if (endsInHyphen(above.text) || endsMidPhrase(above.text)) return true;
+  if (priced.has(above) || /[:：]$/.test(above.text)) return false;
+  if (/\p{Nd}{5}|@/u.test(below.text) && !startsInLowerCase(below.text)) return false;
+  if (stepBefore && step.gap > Math.max(0, stepBefore.gap) + 0.5) return false;
+
+  const length = textWidth(above.text);
+  const full = above.box.width + firstWordWidth(below) > 0.92 * stack.width;
+  const lowerCase = startsInLowerCase(below.text);
+  if (priced.has(below)) {
+    const describesDishAbove =
+      stepBefore && priced.has(stepBefore.above) && stepBefore.gap < step.gap;
+    return lowerCase && !startsInLowerCase(above.text) && !describesDishAbove;
+  }
+  if (endsSentence(above.text)) return full && length > 18;
+  if (lowerCase) return !stack.lowerCaseList || (full && length > 12);
+  if (stack.oneSentence || stack.shortNotice) return true;
+  const caseless = !/\p{Ll}/u.test(above.text + below.text);
+  return full && (stack.prose ? length > 10 : stack.pair && length > (caseless ? 11 : 18));
+}
+
+function joinLines(before: string, after: string): string {
+  if (!endsInHyphen(before)) return joinText(before, after);
+  const splitWord = startsInLowerCase(after) || isAllCapitals(before + after);
+  return (splitWord ? before.slice(0, -1) : before) + after;
+}
+
+/** The edge that a paragraph shares with the lines in and around it. */
+function alignmentOf(steps: Step[], start: Alignment, hasPrice: boolean): Alignment {
+  const votes = (edge: Alignment) => steps.filter(({ shift }) => shift[edge] < 0.6).length;
+  if (hasPrice && votes('center') <= votes(start)) return start;
+  const edges: Alignment[] = [start, 'center', start === 'left' ? 'right' : 'left'];
+  const best = edges.reduce((a, b) => (votes(b) > votes(a) ? b : a));
+  return votes(best) > 0 ? best : 'center';
+}
+
+/** Joins wrapped sentences, and keeps the items of a list or menu apart. */
+export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
+  const steps = findSteps(lines);
+  const stepTo = new Map(steps.map((step) => [step.below, step]));
+  const stepFrom = new Map(steps.map((step) => [step.above, step]));
+  const alike = new Map(steps.filter(setAlike).map(({ above, below }) => [above, below]));
+
+  const wraps = new Map<Piece, Piece>();
+  for (const stack of chains(lines, alike)) {
+    const description = describeStack(stack, priced, stepTo);
+    for (const line of stack.slice(1)) {
+      const step = stepTo.get(line);
+      if (step && continues(step, stepTo.get(step.above), description, priced)) {
+        wraps.set(step.above, line);
+      }
+    }
+  }
+
+  return chains(lines, wraps).map((run) => {
+    const text = run.map((line) => line.text).reduce(joinLines);
+    const around = [stepTo.get(run[0]), ...run.map((line) => stepFrom.get(line))];
+    const align = alignmentOf(
+      around.flatMap((step) => step ?? []),
+      readsRightToLeft(text) ? 'right' : 'left',
+      run.some((line) => priced.has(line)),
+    );
+    return { lines: run, text, align };
+  });
+}
