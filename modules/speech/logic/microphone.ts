@@ -1,0 +1,4 @@
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
+
+export const mayListen = async (): Promise<boolean> =>
+  (await ExpoSpeechRecognitionModule.requestPermissionsAsync()).granted;
