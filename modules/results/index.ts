@@ -1,0 +1,4 @@
+export { PhraseCard } from './ui/PhraseCard';
+export { PreparingNotice, problemMessage, ProblemNotice } from './ui/ProblemNotice';
+export { BookmarkButton, offerBookmarkBack, ResultActions } from './ui/ResultActions';
+export { BasicNotice, ResultCard } from './ui/ResultCard';
