@@ -1,20 +1,13 @@
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { readConfig } from '@/backend/config';
 import { createLog } from '@/backend/log';
 import { packagePath } from '@/backend/paths';
 import { startServer } from '@/backend/server';
+import { startRefusingHub } from './refusing-hub';
 
 export const TEST_MODEL_DIR = packagePath('.test-models');
-
-export async function startRefusingHub() {
-  const hub = createServer((_, response) => response.writeHead(403).end()).unref();
-  await once(hub.listen(0, '127.0.0.1'), 'listening');
-  return { url: `http://127.0.0.1:${hub.address().port}`, close: () => hub.close() };
-}
 
 /** Calls a backend as one user. */
 export function clientOf(url, sessionToken) {
