@@ -1,0 +1,34 @@
+import { withOrdinaryCase } from './capitals';
+import { cleanText } from './clean';
+import { joinPieces, piecesOf } from './layout';
+import { requirePlausible } from './plausibility';
+import { keepingLiterals } from './protect';
+
+/**
+ * Translates any text with an engine that knows only single sentences. All sentences are issued at
+ * once, each distinct one once. Throws `TranslationRejected` on empty or runaway output; the
+ * engine's own errors pass through.
+ */
+export async function translateText(
+  text: string,
+  pair: { source: string; target: string },
+  translateSentence: (sentence: string) => Promise<string>,
+): Promise<string> {
+  const answers = new Map<string, Promise<string>>();
+  async function ask(sentence: string) {
+    const answer = answers.get(sentence) ?? translateSentence(sentence);
+    answers.set(sentence, answer);
+    const output = (await answer).replace(/\s+/g, ' ').trim();
+    requirePlausible(sentence, output);
+    return output;
+  }
+  const translate = (sentence: string) =>
+    keepingLiterals(sentence, (words) => withOrdinaryCase(words, pair, ask));
+
+  const pieces = await Promise.all(
+    piecesOf(cleanText(text), pair.source).map(async (piece) =>
+      piece.translate ? { ...piece, text: await translate(piece.text) } : piece,
+    ),
+  );
+  return joinPieces(pieces, pair.target);
+}
