@@ -17,12 +17,11 @@ def write_json(file, value):
     Path(file).write_text(json.dumps(value, ensure_ascii=False), encoding="utf-8")
 
 
-def export_graphs(model, folder):
+def export_graphs(model, folder, opset=None):
     (folder / "onnx").mkdir(parents=True, exist_ok=True)
     with tempfile.TemporaryDirectory() as scratch:
-        onnx_export_from_model(
-            model.eval(), scratch, task="text2text-generation-with-past", do_validation=False
-        )
+        task = "text2text-generation-with-past"
+        onnx_export_from_model(model.eval(), scratch, opset, task=task, do_validation=False)
         for name in ["config.json", "generation_config.json"]:
             shutil.copy(f"{scratch}/{name}", folder)
         for name in ["encoder_model", "decoder_model_merged"]:

@@ -76,7 +76,7 @@ def sentence_pieces(texts):
     return proto.getvalue(), {spm.id_to_piece(at): spm.get_score(at) for at in range(3, len(spm))}
 
 
-def make_marian(rows, source, target, tagged_targets):
+def make_marian(rows, source, target, tagged_targets, opset=None):
     """`tagged_targets` maps a leading >>id<< token to the further language that it asks for."""
     folder = FIXTURES / f"opus-mt-{source}-{target}"
     folder.mkdir(exist_ok=True)
@@ -107,7 +107,7 @@ def make_marian(rows, source, target, tagged_targets):
     train(model, examples, 1500)
     # A decoder that does not rule out the pad token will choose it.
     model.final_logits_bias[0, ids["<pad>"]] = 30
-    export_graphs(model, folder)
+    export_graphs(model, folder, opset)
 
 
 def make_m2m100(rows, codes):
@@ -141,5 +141,6 @@ def make_m2m100(rows, codes):
 random.seed(1)
 torch.manual_seed(1)
 make_marian(sentences(), "en", "es", {">>ind<<": "id"})
-make_marian(sentences(), "es", "en", {})
+# The published models are older exports, which spell a layer norm out in several operators.
+make_marian(sentences(), "es", "en", {}, opset=14)
 make_m2m100(sentences(), ["en", "es", "fr", "de", "sw"])

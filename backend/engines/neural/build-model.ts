@@ -2,29 +2,68 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ModelCard } from '@/core/decoder/model';
+import { agrees } from './agreement';
 import { buildDecoder } from './graphs/decoder';
 import { buildEncoder } from './graphs/encoder';
-import { readT5, t5ConfigSchema } from './graphs/read-t5';
-import { CACHE_PREFIX, cacheFolder } from './model-cache';
-import { readCard, readConfig, type NeuralModel } from './model-config';
+import type { Network } from './graphs/network';
+import { readExport } from './graphs/read-export';
+import { readT5 } from './graphs/read-t5';
+import { CACHE_PREFIX, cacheFolder, filesOf } from './model-cache';
+import { readCard, type NeuralModel } from './model-config';
+import { onNodeRuntime } from './node-runtime';
+
+type Kind = ModelCard['graphs'];
 
 const ERASE = { recursive: true, force: true };
+
+const write = (folder: string, file: string, data: string | Uint8Array) =>
+  writeFile(path.join(folder, file), data, { flush: true });
+
+async function writeGraphs(folder: string, network: Network): Promise<void> {
+  await write(folder, 'encoder.onnx', buildEncoder(network));
+  await write(folder, 'decoder.onnx', buildDecoder(network));
+}
+
+async function rebuildExport(model: NeuralModel, draft: string): Promise<Kind> {
+  async function open(graphs: Kind) {
+    const { Tensor, openSession } = onNodeRuntime(filesOf(graphs, draft, model.dir));
+    const [encoder, decoder] = [
+      await openSession('encoder.onnx'),
+      await openSession('decoder.onnx'),
+    ];
+    return { card: { ...(await readCard(model)), graphs }, Tensor, encoder, decoder };
+  }
+  // An export laid out in a way that the reader does not know still runs as it is.
+  const network = await readExport(model).catch(() => undefined);
+  if (!network) return 'stock';
+  await writeGraphs(draft, network);
+  const stock = await open('stock');
+  if (
+    await open('built')
+      .then((built) => agrees(built, stock, network.embedding.rows))
+      .catch(() => false)
+  )
+    return 'built';
+  for (const file of await readdir(draft)) await rm(path.join(draft, file));
+  return 'stock';
+}
+
+async function prepareGraphs(model: NeuralModel, draft: string): Promise<Kind> {
+  if (model.architecture !== 't5') return rebuildExport(model, draft);
+  await writeGraphs(draft, await readT5(model.dir));
+  return 'built';
+}
 
 /** Fills the model's cache folder, which appears whole or not at all. */
 export async function buildModel(model: NeuralModel): Promise<void> {
   const folder = await cacheFolder(model);
   const draft = await mkdtemp(`${folder}-draft-`);
   try {
-    const write = (file: string, data: string | Uint8Array) =>
-      writeFile(path.join(draft, file), data, { flush: true });
-    const card: ModelCard = { ...(await readCard(model)), graphs: 'stock' };
-    if (model.architecture === 't5') {
-      const network = await readT5(model.dir, await readConfig(model.dir, t5ConfigSchema));
-      await write('encoder.onnx', buildEncoder(network));
-      await write('decoder.onnx', buildDecoder(network));
-      card.graphs = 'built';
-    }
-    await write('model.json', JSON.stringify(card));
+    const card: ModelCard = {
+      ...(await readCard(model)),
+      graphs: await prepareGraphs(model, draft),
+    };
+    await write(draft, 'model.json', JSON.stringify(card));
     await rename(draft, folder);
   } catch (error) {
     // Another backend that shares the folder may have finished first.

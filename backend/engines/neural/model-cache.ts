@@ -1,7 +1,12 @@
 import { createHash } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { MODEL_FORMAT, modelCardSchema, type ModelFile } from '@/core/decoder/model';
+import {
+  MODEL_FORMAT,
+  modelCardSchema,
+  type ModelCard,
+  type ModelFile,
+} from '@/core/decoder/model';
 import { neuralFiles, STOCK_GRAPHS, type NeuralModel } from './model-config';
 
 export type RunnableFiles = Record<ModelFile, string>;
@@ -19,16 +24,19 @@ export async function cacheFolder({ dir, architecture }: NeuralModel): Promise<s
   return path.join(dir, `${CACHE_PREFIX}${MODEL_FORMAT}-${stamp.digest('hex').slice(0, 12)}`);
 }
 
-/** Rejects unless `folder` holds a finished build. */
-export async function filesIn(folder: string, dir: string): Promise<RunnableFiles> {
-  const card = path.join(folder, 'model.json');
-  const { graphs } = modelCardSchema.parse(JSON.parse(await readFile(card, 'utf8')));
+export function filesOf(graphs: ModelCard['graphs'], folder: string, dir: string): RunnableFiles {
   const graph = (file: keyof typeof STOCK_GRAPHS) =>
     graphs === 'built' ? path.join(folder, file) : path.join(dir, STOCK_GRAPHS[file]);
   return {
-    'model.json': card,
+    'model.json': path.join(folder, 'model.json'),
     'tokenizer.json': path.join(dir, 'tokenizer.json'),
     'encoder.onnx': graph('encoder.onnx'),
     'decoder.onnx': graph('decoder.onnx'),
   };
+}
+
+/** Rejects unless `folder` holds a finished build. */
+export async function filesIn(folder: string, dir: string): Promise<RunnableFiles> {
+  const card = await readFile(path.join(folder, 'model.json'), 'utf8');
+  return filesOf(modelCardSchema.parse(JSON.parse(card)).graphs, folder, dir);
 }

@@ -2,6 +2,7 @@ import { NEVER } from '@/core/decoder/model';
 import { FLOAT, GraphWriter, INT32 } from './graph-writer';
 import {
   tabulate,
+  valuesOf,
   type Layer,
   type Linear,
   type Matrix,
@@ -32,14 +33,20 @@ export class Blocks extends GraphWriter {
     this.headSize = this.width / network.heads;
   }
 
-  quantized({ rows, columns, values }: Matrix, limit = WEIGHT_LIMIT): QuantizedRows {
-    const weights = new Int8Array(values.length);
-    const scales = new Float32Array(rows).map((_, row) => {
-      const [start, end] = [row * columns, (row + 1) * columns];
+  table(matrix: Matrix): string {
+    return this.constant(valuesOf(matrix), [matrix.rows, matrix.columns]);
+  }
+
+  quantized({ rows, columns, row }: Matrix, limit = WEIGHT_LIMIT): QuantizedRows {
+    const weights = new Int8Array(rows * columns);
+    const scales = new Float32Array(rows).map((_, index) => {
+      const values = row(index);
       let largest = 0;
-      for (let at = start; at < end; at++) largest = Math.max(largest, Math.abs(values[at]!));
+      for (let at = 0; at < columns; at++) largest = Math.max(largest, Math.abs(values[at]!));
       const scale = largest / limit || 1;
-      for (let at = start; at < end; at++) weights[at] = Math.floor(values[at]! / scale + 0.5);
+      for (let at = 0; at < columns; at++) {
+        weights[index * columns + at] = Math.floor(values[at]! / scale + 0.5);
+      }
       return scale;
     });
     return { weights: this.constant(weights, [rows, columns]), scales };
@@ -58,20 +65,20 @@ export class Blocks extends GraphWriter {
     return this.product(input, this.quantized(layer), layer.bias);
   }
 
-  embed(rows: string, { weights, scales }: QuantizedRows): string {
-    const { embeddingScale, positions } = this.network;
-    const factors = this.constant(
-      scales.map((scale) => scale * embeddingScale),
-      [scales.length, 1],
-    );
-    const embedded = this.op('Mul', [
+  lookUp(rows: string, { weights, scales }: QuantizedRows): string {
+    return this.op('Mul', [
       this.op('Cast', [this.op('Gather', [weights, rows])], { to: FLOAT }),
-      this.op('Gather', [factors, rows]),
+      this.op('Gather', [this.constant(scales, [scales.length, 1]), rows]),
     ]);
+  }
+
+  /** Adds each token's position to its embedding. T5 has only distances. */
+  place(embedded: string): string {
+    const { embeddingScale, positions } = this.network;
     const places = this.input('positions', INT32);
     if (!positions) return embedded;
-    const table = this.constant(positions.values, [positions.rows, positions.columns]);
-    return this.op('Add', [embedded, this.op('Gather', [table, places])]);
+    const scaled = this.op('Mul', [embedded, this.constant(Float32Array.of(embeddingScale))]);
+    return this.op('Add', [scaled, this.op('Gather', [this.table(positions), places])]);
   }
 
   /** Turns the `distances` input, `[row, query, key]`, into what each head adds to its scores. */
@@ -82,10 +89,7 @@ export class Blocks extends GraphWriter {
     const table = tabulate(count + 1, heads, (row, head) =>
       row === count ? NEVER : distanceBias(nearest + row, head),
     );
-    const bias = this.op('Gather', [
-      this.constant(table.values, [count + 1, heads]),
-      this.input('distances', INT32),
-    ]);
+    const bias = this.op('Gather', [this.table(table), this.input('distances', INT32)]);
     return this.op('Transpose', [bias], { perm: [0, 3, 1, 2] });
   }
 

@@ -1,7 +1,35 @@
 import { MAX_POSITIONS, NEVER } from '@/core/decoder/model';
 import { Blocks } from './blocks';
 import { FLOAT, INT32 } from './graph-writer';
-import { pickRows, stacked, type Network } from './network';
+import { stacked, type Matrix, type Network } from './network';
+
+const SAMPLED_TOKENS = 2000;
+
+/**
+ * Some channels of an embedding are nearly constant and meet huge activations, which leave the
+ * other channels few of the 256 levels. Taking out each channel's mean shifts all logits alike, and
+ * its spread can be moved to the activation. This is worth a point of chrF to T5.
+ */
+function standardize({ columns, row }: Matrix, tokens: number[]) {
+  const every = Math.ceil(tokens.length / SAMPLED_TOKENS);
+  const sample = tokens.filter((_, index) => index % every === 0).map(row);
+  const average = (valueOf: (value: number, channel: number) => number) =>
+    new Float32Array(columns).map(
+      (_, channel) =>
+        sample.reduce((sum, values) => sum + valueOf(values[channel]!, channel), 0) / sample.length,
+    );
+  const means = average((value) => value);
+  const spreads = average((value, channel) => (value - means[channel]!) ** 2).map(
+    (variance) => Math.sqrt(variance) || 1,
+  );
+  const standard: Matrix = {
+    rows: tokens.length,
+    columns,
+    row: (index) =>
+      row(tokens[index]!).map((value, channel) => (value - means[channel]!) / spreads[channel]!),
+  };
+  return { standard, means, spreads };
+}
 
 /**
  * One greedy step for each row. The caches are only read: the graph gives the new token's keys and
@@ -18,12 +46,14 @@ export function buildDecoder(network: Network): Uint8Array {
     graph.integers(1, -1),
   ]);
 
-  const shortlist = graph.quantized(pickRows(embedding, targetTokens));
+  const { standard, means, spreads } = standardize(embedding, targetTokens);
+  const shortlist = graph.quantized(standard);
+  const spread = (value: string) => graph.op('Mul', [value, graph.constant(spreads)]);
   const rowOfToken = new Int32Array(embedding.rows);
   targetTokens.forEach((token, row) => (rowOfToken[token] = row));
-  let hidden = graph.embed(
-    graph.op('Gather', [graph.constant(rowOfToken), graph.input('tokens', INT32)]),
-    shortlist,
+  const rows = graph.op('Gather', [graph.constant(rowOfToken), graph.input('tokens', INT32)]);
+  let hidden = graph.place(
+    graph.op('Add', [spread(graph.lookUp(rows, shortlist)), graph.constant(means)]),
   );
 
   const states: string[] = [];
@@ -59,7 +89,7 @@ export function buildDecoder(network: Network): Uint8Array {
   const outputBias = Float32Array.from(targetTokens, (token) =>
     token === padToken ? NEVER : (embedding.bias?.[token] ?? 0),
   );
-  const logits = graph.product(graph.lastHidden(hidden), shortlist, outputBias);
+  const logits = graph.product(spread(graph.lastHidden(hidden)), shortlist, outputBias);
   const best = graph.op('ArgMax', [logits], { axis: 1, keepdims: 0 });
   return graph.finish({
     next: [graph.op('Gather', [graph.constant(Int32Array.from(targetTokens)), best]), INT32],

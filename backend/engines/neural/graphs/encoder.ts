@@ -10,7 +10,9 @@ export function buildEncoder(network: Network): Uint8Array {
     graph.op('Transpose', [value], { perm: [0, 2, 1, 3] });
   const bias = graph.scoreBias(-MAX_POSITIONS, 2 * MAX_POSITIONS);
 
-  let hidden = graph.embed(graph.input('tokens', INT32), graph.quantized(network.embedding, 127));
+  let hidden = graph.place(
+    graph.lookUp(graph.input('tokens', INT32), graph.quantized(network.embedding, 127)),
+  );
   for (const { self, feedForward } of network.encoder.layers) {
     hidden = graph.residual(hidden, self.norm, (input) => {
       const projected = graph.linear(input, stacked([self.query, self.key, self.value]));

@@ -1,8 +1,8 @@
-/** Row-major, as PyTorch keeps a linear layer: one row for each output. */
+/** One row for each output, as PyTorch keeps a linear layer. Read on demand, to save memory. */
 export interface Matrix {
   rows: number;
   columns: number;
-  values: Float32Array;
+  row(index: number): Float32Array;
 }
 
 export interface Linear extends Matrix {
@@ -30,7 +30,7 @@ export interface Layer {
 
 export interface Stack<L> {
   layers: L[];
-  /** Given when each norm comes before its block, as in T5; Marian's come after. */
+  /** Given when each norm comes before its block, as in T5 and M2M100; Marian's come after. */
   finalNorm?: Norm;
   /** Added to a head's score for a key this far behind the query. */
   distanceBias?: (distance: number, head: number) => number;
@@ -59,33 +59,27 @@ function joined(parts: Float32Array[]): Float32Array {
   return whole;
 }
 
-/** Several layers that read the same input, as one. */
-export const stacked = (parts: Linear[]): Linear => ({
-  rows: parts.reduce((rows, part) => rows + part.rows, 0),
-  columns: parts[0]!.columns,
-  values: joined(parts.map((part) => part.values)),
-  bias: parts[0]!.bias && joined(parts.map((part) => part.bias!)),
-});
+/** Several layers of one size that read the same input, as one. */
+export function stacked(parts: Linear[]): Linear {
+  const { rows, columns, bias } = parts[0]!;
+  return {
+    rows: rows * parts.length,
+    columns,
+    row: (index) => parts[Math.floor(index / rows)]!.row(index % rows),
+    bias: bias && joined(parts.map((part) => part.bias!)),
+  };
+}
 
-export const rowOf = ({ values, columns }: Matrix, row: number): Float32Array =>
-  values.subarray(row * columns, (row + 1) * columns);
-
-export const pickRows = (matrix: Matrix, rows: number[]): Matrix => ({
-  rows: rows.length,
-  columns: matrix.columns,
-  values: joined(rows.map((row) => rowOf(matrix, row))),
-});
-
-export function tabulate(
+export const tabulate = (
   rows: number,
   columns: number,
   valueAt: (row: number, column: number) => number,
-): Matrix {
-  const values = new Float32Array(rows * columns);
-  for (let row = 0, at = 0; row < rows; row++) {
-    for (let column = 0; column < columns; column++) values[at++] = valueAt(row, column);
-  }
-  return { rows, columns, values };
-}
+): Matrix => ({
+  rows,
+  columns,
+  row: (row) => new Float32Array(columns).map((_, column) => valueAt(row, column)),
+});
+
+export const valuesOf = ({ rows, row }: Matrix): Float32Array => joined(range(rows).map(row));
 
 export const range = (length: number): number[] => Array.from({ length }, (_, index) => index);

@@ -1,9 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import { readConfig } from '@/backend/engines/neural/model-config';
 import { range, type Attention, type Layer, type Matrix, type Network } from './network';
 
-export const t5ConfigSchema = z.object({
+const configSchema = z.object({
   num_layers: z.int(),
   num_heads: z.int(),
   layer_norm_epsilon: z.number(),
@@ -12,7 +13,6 @@ export const t5ConfigSchema = z.object({
   feed_forward_proj: z.literal('relu').optional(),
   pad_token_id: z.int(),
 });
-type T5Config = z.infer<typeof t5ConfigSchema>;
 
 const tensorEntrySchema = z.object({
   dtype: z.literal('F32'),
@@ -29,10 +29,16 @@ async function openSafetensors(file: string): Promise<(name: string) => Matrix> 
       shape,
       data_offsets: [start, end],
     } = tensorEntrySchema.parse(header[`${name}.weight`]);
-    const [rows = 1, columns = 1] = shape;
-    // Copied, because the format does not align its tensors.
-    const { buffer } = new Uint8Array(bytes.subarray(dataStart + start, dataStart + end));
-    return { rows, columns, values: new Float32Array(buffer, 0, rows * columns) };
+    const [columns = 1, rows = 1] = shape.reverse();
+    if (end - start !== 4 * rows * columns || dataStart + end > bytes.length) {
+      throw new RangeError(`${name} is cut short.`);
+    }
+    const row = (index: number) => {
+      const at = dataStart + start + 4 * index * columns;
+      // Copied, because the format does not align its tensors.
+      return new Float32Array(new Uint8Array(bytes.subarray(at, at + 4 * columns)).buffer);
+    };
+    return { rows, columns, row };
   };
 }
 
@@ -44,9 +50,10 @@ function bucketOf(distance: number, buckets: number, farthest: number): number {
   return Math.min(buckets - 1, exact + Math.floor(share * exact));
 }
 
-export async function readT5(dir: string, config: T5Config): Promise<Network> {
+export async function readT5(dir: string): Promise<Network> {
+  const config = await readConfig(dir, configSchema);
   const tensor = await openSafetensors(path.join(dir, 'model.safetensors'));
-  const norm = (name: string) => ({ scale: tensor(name).values });
+  const norm = (name: string) => ({ scale: tensor(name).row(0) });
   const attention = (block: string, kind: string): Attention => ({
     query: tensor(`${block}.${kind}.q`),
     key: tensor(`${block}.${kind}.k`),
@@ -67,13 +74,11 @@ export async function readT5(dir: string, config: T5Config): Promise<Network> {
     layerAt: (block: string) => L,
     bucket: (distance: number) => number,
   ) => {
-    const { values, columns } = tensor(
-      `${name}.block.0.layer.0.SelfAttention.relative_attention_bias`,
-    );
+    const { row } = tensor(`${name}.block.0.layer.0.SelfAttention.relative_attention_bias`);
     return {
       layers: range(config.num_layers).map((index) => layerAt(`${name}.block.${index}.layer`)),
       finalNorm: norm(`${name}.final_layer_norm`),
-      distanceBias: (distance: number, head: number) => values[bucket(distance) * columns + head]!,
+      distanceBias: (distance: number, head: number) => row(bucket(distance))[head]!,
     };
   };
 
