@@ -70,7 +70,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const { version, devDependencies } = JSON.parse(
     readFileSync(path.join(projectRoot, 'package.json'), 'utf8'),
   );
-  const onnxRuntime: string = devDependencies['onnxruntime-react-native'];
+  const onnxSeries = (devDependencies['onnxruntime-react-native'] as string).replace(/\.\d+$/, '');
   const ifPresent = (file: string) =>
     existsSync(path.join(projectRoot, file)) ? `./${file}` : undefined;
   const firebaseIos = ifPresent('GoogleService-Info.plist');
@@ -137,9 +137,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         {
           android: { usesCleartextTraffic: !release },
           ios: {
-            extraPods: [
-              { name: 'onnxruntime-c', version: `~> ${onnxRuntime.replace(/\d+$/, '0')}` },
-            ],
+            extraPods: [{ name: 'onnxruntime-c', version: `~> ${onnxSeries}.0` }],
             ...(crashReports && FIREBASE_PODS),
           },
         },
@@ -148,7 +146,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       '@bacons/apple-targets',
       './plugins/with-android-keyboard.ts',
       './plugins/with-android-storage.ts',
-      ['./plugins/with-onnxruntime.ts', { version: onnxRuntime }],
+      ['./plugins/with-onnxruntime.ts', { series: onnxSeries }],
     ],
     extra: {
       /** For phones. The browser build talks to its own origin. */

@@ -1,5 +1,8 @@
 import Constants from 'expo-constants';
 
+type Crashlytics = typeof import('@react-native-firebase/crashlytics');
+
+const enabled = Constants.expoConfig?.extra?.crashReports === true;
 const HERMES_FRAME = /^ {4}at .+ \(.+\)$/;
 
 /** Keeps an error's kind and call stack. Its message may quote what the user wrote. */
@@ -13,8 +16,10 @@ function withoutMessage(error: unknown): Error {
   return report;
 }
 
-async function send(report: Error): Promise<void> {
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+function send(report: Error): void {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws when not linked
+  const { getCrashlytics, recordError } =
+    require('@react-native-firebase/crashlytics') as Crashlytics;
   // Starting Crashlytics installs a handler of its own, which would send messages whole.
   const handler = ErrorUtils.getGlobalHandler();
   const crashlytics = getCrashlytics();
@@ -24,5 +29,12 @@ async function send(report: Error): Promise<void> {
 
 /** Does nothing in a build made without Firebase's files. */
 export function reportError(error: unknown): void {
-  if (Constants.expoConfig?.extra?.crashReports) send(withoutMessage(error)).catch(() => {});
+  if (enabled) send(withoutMessage(error));
+}
+
+/** An uncaught error becomes a native crash, which Crashlytics reports with its message. */
+export function withholdCrashMessages(): void {
+  if (!enabled || __DEV__) return;
+  const crash = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) => crash(withoutMessage(error), isFatal));
 }

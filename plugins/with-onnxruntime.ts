@@ -1,12 +1,12 @@
 import { withProjectBuildGradle, type ConfigPlugin } from 'expo/config-plugins';
 
-const repairs = (version: string) => `
+const repairs = (series: string) => `
 project(':onnxruntime-react-native') {
   // Its script compares React Native versions with a class that Gradle 9 removed.
   ext.VersionNumber = [parse: { String version -> version.tokenize('.')[1].toInteger() }]
   // It asks for the newest runtime, whatever its own code was written for.
   configurations.configureEach {
-    resolutionStrategy.force 'com.microsoft.onnxruntime:onnxruntime-android:${version}'
+    resolutionStrategy.force 'com.microsoft.onnxruntime:onnxruntime-android:${series}.+'
   }
   // Google Play requires libraries that load with 16 KB memory pages.
   plugins.withId('com.android.library') {
@@ -16,9 +16,9 @@ project(':onnxruntime-react-native') {
 `;
 
 /** Repairs the library's Android build from outside, so that installing needs no patch step. */
-const withOnnxRuntime: ConfigPlugin<{ version: string }> = (config, { version }) =>
+const withOnnxRuntime: ConfigPlugin<{ series: string }> = (config, { series }) =>
   withProjectBuildGradle(config, (gradle) => {
-    const block = repairs(version);
+    const block = repairs(series);
     // Before the root plugins, which evaluate the other projects.
     gradle.modResults.contents = gradle.modResults.contents
       .replace(block, '')

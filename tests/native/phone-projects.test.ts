@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
-import plistModule from '@expo/plist';
+import plist from 'plist';
 import { projectFiles } from './support/compiled';
 import { copyProject } from './support/project-copy';
-
-const plist = plistModule.default ?? plistModule;
-const parsePlist = (text) => JSON.parse(JSON.stringify(plist.parse(text)));
 
 const APP = 'ios/TranslatorAITutor';
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -30,7 +27,7 @@ describe('a release build', () => {
     assert.equal(extra.backendUrl, 'https://api.example.org');
     assert.equal(extra.sandboxStore, false);
     assert.match(project.read(MANIFEST), /usesCleartextTraffic="false"/);
-    assert.deepEqual(parsePlist(project.read(`${APP}/Info.plist`)).NSAppTransportSecurity, {
+    assert.deepEqual(plist.parse(project.read(`${APP}/Info.plist`)).NSAppTransportSecurity, {
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: false,
     });
@@ -71,7 +68,7 @@ describe('a release build', () => {
 
   test('explains each iOS permission in its own words', () => {
     // The development client's text is taken out by its own build step in a release.
-    const { NSLocalNetworkUsageDescription: _, ...info } = parsePlist(
+    const { NSLocalNetworkUsageDescription: _, ...info } = plist.parse(
       project.read(`${APP}/Info.plist`),
     );
     const texts = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
@@ -85,7 +82,7 @@ describe('a release build', () => {
   });
 
   test('declares no tracking, and its reasons for the APIs that need one', () => {
-    const privacy = parsePlist(project.read(`${APP}/PrivacyInfo.xcprivacy`));
+    const privacy = plist.parse(project.read(`${APP}/PrivacyInfo.xcprivacy`));
     assert.equal(privacy.NSPrivacyTracking, false);
     assert.match(JSON.stringify(privacy.NSPrivacyAccessedAPITypes), /UserDefaults.*CA92\.1/);
     assert.doesNotMatch(JSON.stringify(privacy), /CrashData/);
@@ -101,11 +98,11 @@ describe('a release build', () => {
     const group = 'group.org.example.translator';
     assert.equal((await project.config()).extra.appGroup, group);
     for (const file of [`${APP}/TranslatorAITutor`, 'ios/.targets/TranslatingKeyboard/generated']) {
-      assert.deepEqual(parsePlist(project.read(`${file}.entitlements`)), {
+      assert.deepEqual(plist.parse(project.read(`${file}.entitlements`)), {
         'com.apple.security.application-groups': [group],
       });
     }
-    const { NSExtension } = parsePlist(project.read('targets/keyboard/Info.plist'));
+    const { NSExtension } = plist.parse(project.read('targets/keyboard/Info.plist'));
     assert.equal(NSExtension.NSExtensionAttributes.RequestsOpenAccess, true);
   });
 
@@ -123,7 +120,7 @@ describe('a release build', () => {
     assert.match(project.read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
     assert.match(
       project.read('android/build.gradle'),
-      /onnxruntime-android:\d+\.\d+\.\d+'[^]*apply plugin/,
+      /onnxruntime-android:\d+\.\d+\.\+'[^]*apply plugin/,
     );
     assert.match(project.read('ios/Podfile.properties.json'), /onnxruntime-c.*~> \d/);
   });
