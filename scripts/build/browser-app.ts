@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { run } from '../commands';
+import { buildPackWorker, buildServiceWorker } from './offline-support';
 
 const OUTPUT = 'dist/web';
 const STAMP = 'dist/web.stamp';
@@ -28,6 +29,11 @@ export async function buildBrowserApp(): Promise<void> {
   if (existsSync(OUTPUT) && existsSync(STAMP) && readFileSync(STAMP, 'utf8') === hash) return;
   console.log('Building the browser app');
   run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT]);
+  buildPackWorker(OUTPUT);
+  buildServiceWorker(
+    OUTPUT,
+    filesIn(OUTPUT).filter((file) => !file.endsWith('.wasm')),
+  );
   for (const file of filesIn(OUTPUT).filter((name) => /\.(m?js|css|ttf|wasm)$/.test(name))) {
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
   }

@@ -1,5 +1,6 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
+import { clearTimeout, setTimeout } from 'node:timers';
 import { HubApiError, listFiles } from '@huggingface/hub';
 import * as z from 'zod';
 import { sizeOf } from './files';

@@ -1,0 +1,2 @@
+/** An installed app opens with no network as it is. */
+export const keepAppOffline = (): void => undefined;

@@ -1,0 +1,115 @@
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { space } from '@/lib/theme';
+import { languageName } from '@/schemas/languages';
+import { cancelDownload, downloadPack } from '../logic/downloads';
+import type { PackRow } from '../logic/pack-rows';
+import { useT } from '../strings';
+
+type T = ReturnType<typeof useT>;
+
+function describe({ lang, sizeMb, sizeIsEstimate, directions, basic }: PackRow, t: T): string {
+  const [only] = directions.length === 1 ? directions : [];
+  const size = Math.round(sizeMb);
+  return [
+    sizeMb < 1
+      ? t('underOneMegabyte')
+      : t(sizeIsEstimate ? 'aboutMegabytes' : 'megabytes', { size }),
+    basic && t('basic'),
+    only && t(only, { language: languageName(lang) }),
+    directions.length === 0 && t('english'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function statusOf({ state, activity, usable, updatable }: PackRow, t: T): string | undefined {
+  if (activity && activity.phase !== 'failed') {
+    return t(activity.phase, { percent: Math.floor(activity.progress * 100) });
+  }
+  if (state === 'failed')
+    return `${t(usable ? 'updateFailed' : 'failed')} ${t(activity?.problem ?? 'interrupted')}`;
+  return state === 'ready' ? t(updatable ? 'updatable' : 'ready') : undefined;
+}
+
+const STATUS_COLORS = {
+  none: 'secondary',
+  downloading: 'secondary',
+  ready: 'success',
+  failed: 'danger',
+} as const;
+const ICONS = {
+  none: 'globe',
+  downloading: 'globe',
+  ready: 'check',
+  failed: 'alert-triangle',
+} as const;
+
+export function PackRowView({ pack, onDelete }: { pack: PackRow; onDelete: () => void }) {
+  const t = useT();
+  const { lang, state } = pack;
+  const language = languageName(lang);
+  const status = statusOf(pack, t);
+  const fetchAction =
+    state === 'none'
+      ? 'download'
+      : state === 'failed'
+        ? 'retry'
+        : state === 'ready' && pack.updatable && 'update';
+  const removal =
+    state === 'downloading' || state === 'failed' ? 'cancel' : state === 'ready' && 'delete';
+
+  const actions = (
+    <View style={styles.actions}>
+      {fetchAction && (
+        <IconButton
+          kind="tinted"
+          icon={fetchAction === 'retry' ? 'rotate-cw' : 'download'}
+          label={t(fetchAction, { language })}
+          onPress={() => void downloadPack(lang)}
+        />
+      )}
+      {removal && (
+        <IconButton
+          icon={removal === 'delete' ? 'trash-2' : 'x'}
+          label={t(removal, { language })}
+          onPress={removal === 'delete' ? onDelete : () => void cancelDownload(lang)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Row
+      icon={ICONS[state]}
+      label={language}
+      description={describe(pack, t)}
+      trailing={actions}
+      testID={`pack-${lang}`}
+    >
+      {!!status && (
+        <Text
+          variant="small"
+          weight="medium"
+          color={STATUS_COLORS[state]}
+          aria-live={state === 'downloading' ? 'off' : 'polite'}
+        >
+          {status}
+        </Text>
+      )}
+      {state === 'downloading' && (
+        <View style={styles.progress}>
+          <ProgressBar progress={pack.progress} label={language} />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: space.xs },
+  progress: { marginTop: space.sm },
+});
