@@ -16,7 +16,7 @@ function withoutMessage(error: unknown): Error {
   return report;
 }
 
-function send(report: Error): void {
+async function send(report: Error): Promise<void> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws when not linked
   const { getCrashlytics, recordError } =
     require('@react-native-firebase/crashlytics') as Crashlytics;
@@ -29,7 +29,7 @@ function send(report: Error): void {
 
 /** Does nothing in a build made without Firebase's files. */
 export function reportError(error: unknown): void {
-  if (enabled) send(withoutMessage(error));
+  if (enabled) send(withoutMessage(error)).catch(() => {});
 }
 
 /** An uncaught error becomes a native crash, which Crashlytics reports with its message. */
