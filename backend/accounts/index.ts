@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { setInterval } from 'node:timers';
 import { eq, lt } from 'drizzle-orm';
 import type { Config } from '@/backend/config';
 import type { Log } from '@/backend/log';
@@ -48,7 +47,7 @@ export async function openAccounts({ config, log }: { config: Config; log: Log }
     db.delete(rateLimits)
       .where(lt(rateLimits.expire, new Date()))
       .catch((error: unknown) => log.fault('Clearing rate limits', error));
-  }, SWEEP_MS).unref();
+  }, SWEEP_MS);
   function close() {
     clearInterval(sweep);
     return closeStore();

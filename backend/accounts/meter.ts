@@ -1,5 +1,4 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
-import { setInterval } from 'node:timers';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Failure } from '@/backend/failure';
 import type { Log } from '@/backend/log';
@@ -72,7 +71,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
       const release = () =>
         tryChange(caller, (now) => rules.release(now, charge, call.id, Date.now()));
       const renew = () => tryChange(caller, (now) => rules.renew(now, charge, call.id, Date.now()));
-      const renewing = setInterval(() => void renew(), rules.HOLD_MS / 3).unref();
+      const renewing = setInterval(() => void renew(), rules.HOLD_MS / 3);
       try {
         const result = await work();
         signal.throwIfAborted();

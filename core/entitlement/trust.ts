@@ -12,14 +12,14 @@ export interface TrustedClock {
 
 export const UNCHECKED_CLOCK: TrustedClock = { correction: 0, latest: 0 };
 
-/**
- * Reads the time into `latest`; keep the result. A clock that was set back is not believed: time
- * goes on from the latest seen.
- */
-export function readClock({ correction, latest }: TrustedClock, phoneNow: number): TrustedClock {
-  const now = Math.max(latest, phoneNow + correction);
-  return { correction: now - phoneNow, latest: now };
-}
+/** Reads the time into `latest`; keep the result. A time before the latest seen is not believed. */
+export const readClock = (
+  { correction, latest }: TrustedClock,
+  phoneNow: number,
+): TrustedClock => ({
+  correction,
+  latest: Math.max(latest, phoneNow + correction),
+});
 
 /** The server's time repairs a clock that is wrong in either direction. */
 export const syncClock = (serverTime: string, phoneNow: number): TrustedClock => ({
