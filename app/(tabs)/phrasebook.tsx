@@ -1,0 +1,1 @@
+export { PhrasebookScreen as default } from '@/modules/phrasebook';

@@ -1,0 +1,2 @@
+export { AppRoot as default } from '@/modules/shell';
+export { CrashScreen as ErrorBoundary } from '@/components/CrashScreen';

@@ -1,0 +1,2 @@
+export { HistoryScreen } from './ui/HistoryScreen';
+export { RecentTranslations } from './ui/RecentTranslations';

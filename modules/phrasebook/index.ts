@@ -1,0 +1,1 @@
+export { PhrasebookScreen } from './ui/PhrasebookScreen';

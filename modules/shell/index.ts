@@ -1,0 +1,3 @@
+export { AppRoot } from './ui/AppRoot';
+export { NotFoundScreen } from './ui/NotFoundScreen';
+export { TabBar } from './ui/TabBar';

@@ -1,0 +1,2 @@
+export { editText } from './logic/typing';
+export { TranslateScreen } from './ui/TranslateScreen';
