@@ -29,6 +29,8 @@ export type Services = ReturnType<typeof createEngines> & {
 
 export async function openServices(config: Config, log: Log): Promise<Services> {
   const engines = createEngines(config, log);
+  // Loads the last-used model while the database opens.
+  void engines.translator.warmUp();
   try {
     return { ...engines, config, log, accounts: await openAccounts({ config, log }) };
   } catch (error) {

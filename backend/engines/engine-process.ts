@@ -2,6 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import PQueue from 'p-queue';
 import { Failure } from '@/backend/failure';
 import { workerPath } from '@/backend/paths';
+import { busy } from './failures';
 import type { Job } from './job';
 import type { FromWorker, ToWorker } from './worker-protocol';
 
@@ -96,6 +97,3 @@ export class EngineProcess<Request, Reply, Part = never> {
     }
   }
 }
-
-const busy = () =>
-  new Failure('busy', 'The server is busy. Try again in a moment.', { retryAfterSeconds: 2 });
