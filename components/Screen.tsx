@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/lib/navigation';
@@ -16,6 +16,8 @@ interface ScreenProps {
   actions?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scrolls?: boolean;
+  /** Keeps the end of growing content in view. */
+  followsEnd?: boolean;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   onBack?: () => void;
@@ -25,6 +27,7 @@ interface ScreenProps {
 
 export function Screen(props: ScreenProps) {
   const { title, tab, actions, scrolls = true, footer, onBack = goBack, children, testID } = props;
+  const scroller = useRef<ScrollView>(null);
   const styles = useStyles();
   const common = useCommon();
   const insets = useSafeAreaInsets();
@@ -60,7 +63,12 @@ export function Screen(props: ScreenProps) {
       <View style={[styles.body, sides, { paddingBottom: tab ? 0 : insets.bottom }]}>
         <OfflineBanner />
         {scrolls ? (
-          <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <ScrollView
+            ref={scroller}
+            onContentSizeChange={() => props.followsEnd && scroller.current?.scrollToEnd()}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
             {children}
           </ScrollView>
         ) : (

@@ -5,7 +5,6 @@ export const { t, useT } = defineStrings('speech', {
   stop: 'Stop reading',
   noVoice: 'This device has no voice for {{language}}',
   speakFailed: 'The text could not be read aloud',
-  silentMode: 'No sound? Turn silent mode off.',
   denied: 'To hear you, the app needs the microphone and speech recognition. Typing still works.',
   unavailable: 'This device or browser has no speech recognition. You can type instead.',
   language: 'Speech recognition on this device does not know this language.',

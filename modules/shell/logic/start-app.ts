@@ -4,6 +4,8 @@ import { reportError } from '@/lib/crash-reports';
 import { loadFonts } from '@/lib/fonts';
 import { startBilling } from '@/modules/billing';
 import { startEntitlement } from '@/modules/entitlement';
+import { startKeyboardSync } from '@/modules/keyboard';
+import { startPacks } from '@/modules/packs';
 import { refreshCatalogue, useCatalogue } from '@/state/catalogue';
 import { useSettings } from '@/state/settings';
 
@@ -20,6 +22,8 @@ async function start(): Promise<void> {
     loadFonts().catch(reportError),
   ]);
   startBilling();
+  startKeyboardSync();
+  startPacks();
 }
 
 /** Resolves once what is stored on the device has loaded. It never waits for the backend. */

@@ -5,7 +5,7 @@ import {
 } from 'expo-speech-recognition';
 import { t } from '../strings';
 import { mayListen } from './microphone';
-import { stopSpeaking } from './speak';
+import { microphone, stopSpeaking } from './speak';
 import { speechLocale } from './voices';
 
 export type ListenFailure =
@@ -67,6 +67,7 @@ export function listen(lang: string, listener: Listener): { stop: () => void } {
   function end() {
     if (phase === 'ended') return;
     phase = 'ended';
+    microphone.open = false;
     clearTimeout(timer);
     for (const subscription of subscriptions) subscription.remove();
     finishSegment();
@@ -75,6 +76,7 @@ export function listen(lang: string, listener: Listener): { stop: () => void } {
 
   function start() {
     phase = 'listening';
+    microphone.open = true;
     Recognizer.start({
       lang: speechLocale(lang),
       interimResults: true,

@@ -1,4 +1,5 @@
 import * as Speech from 'expo-speech';
+import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { showToast } from '@/lib/toast';
@@ -9,8 +10,18 @@ import { chosenVoice, loadVoices } from './voices';
 
 export const useSpeaking = create(() => ({ current: null as { text: string } | null }));
 
-// iOS mutes speech in silent mode and does not tell the app, so the first reading says so.
-let hintDue = Platform.OS === 'ios';
+/** While it is open, the audio session is the recogniser's. */
+export const microphone = { open: false };
+
+// iOS mutes speech in silent mode, and listening leaves its audio session very quiet.
+function prepareSpeaker(): void {
+  if (Platform.OS !== 'ios') return;
+  ExpoSpeechRecognitionModule.setCategoryIOS({
+    category: 'playback',
+    categoryOptions: ['mixWithOthers'],
+    mode: 'spokenAudio',
+  });
+}
 
 export async function stopSpeaking(): Promise<void> {
   useSpeaking.setState({ current: null });
@@ -36,10 +47,7 @@ export async function speak(text: string, lang: string): Promise<boolean> {
   await Promise.all([stopped, loadVoices()]);
 
   const voice = chosenVoice(lang);
-  if (voice && hintDue) {
-    hintDue = false;
-    showToast(t('silentMode'));
-  }
+  if (voice && !microphone.open) prepareSpeaker();
   const rate = useSettings.getState().speechRate;
   for (const piece of speechPieces(text)) {
     if (!voice || !isCurrent()) break;

@@ -11,9 +11,11 @@ export function SpeakButton(props: {
   text: string;
   lang: string;
   label?: string;
+  /** Inside the user's own chat bubble. */
+  onBlue?: boolean;
   testID?: string;
 }) {
-  const { text, lang, label, testID = 'speak' } = props;
+  const { text, lang, label, onBlue, testID = 'speak' } = props;
   const t = useT();
   const { voices } = useVoices();
   const speaking = useSpeaking(({ current }) => current?.text === text);
@@ -37,7 +39,13 @@ export function SpeakButton(props: {
         testID={`${testID}-tooltip`}
       >
         <View pointerEvents="none">
-          <IconButton icon="volume-x" label={noVoice} disabled testID={testID} />
+          <IconButton
+            icon="volume-x"
+            kind={onBlue ? 'quietOnGradient' : 'quiet'}
+            label={noVoice}
+            disabled
+            testID={testID}
+          />
         </View>
       </Pressable>
     );
@@ -45,7 +53,7 @@ export function SpeakButton(props: {
   return (
     <IconButton
       icon={speaking ? 'square' : 'volume-2'}
-      kind={speaking ? 'tinted' : 'plain'}
+      kind={speaking ? 'tinted' : onBlue ? 'quietOnGradient' : 'plain'}
       label={speaking ? t('stop') : (label ?? t('speak'))}
       onPress={() => void toggle()}
       testID={testID}
