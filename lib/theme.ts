@@ -24,6 +24,7 @@ const light = {
   amber: '#F59E0B',
   onAmber: '#1F2937',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  trackOnGradient: 'rgba(255, 255, 255, 0.3)',
   camera: '#0B1220',
 };
 

@@ -1,1 +1,10 @@
-export { TabBar as default } from '@/modules/shell';
+import { OnboardingGate } from '@/modules/onboarding';
+import { TabBar } from '@/modules/shell';
+
+export default function TabsLayout() {
+  return (
+    <OnboardingGate>
+      <TabBar />
+    </OnboardingGate>
+  );
+}

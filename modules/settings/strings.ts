@@ -1,0 +1,33 @@
+import { defineStrings } from '@/lib/i18n';
+
+export const { t, useT } = defineStrings('settings', {
+  title: 'Settings',
+  languages: 'Languages',
+  nativeLang: 'Native language',
+  sourceLang: 'Translate from',
+  targetLang: 'Translate to',
+  speech: 'Speech',
+  voice: 'Voice for {{language}}',
+  noVoice: 'This device has none',
+  speed: 'Speed',
+  rate: '{{rate}}×',
+  normalRate: 'Normal',
+  autoSpeak: 'Auto-speak',
+  autoSpeakHint: 'Read each translation aloud',
+  tools: 'On this device',
+  packs: 'Offline packs',
+  packsHint: 'Translate without a connection',
+  keyboard: 'Keyboard setup',
+  keyboardHint: 'Translate inside other apps',
+  pro: 'Pro',
+  history: 'History',
+  data: 'Your data',
+  privacy: 'Privacy policy',
+  terms: 'Terms of use',
+  deleteAll: 'Delete all data',
+  deleteTitle: 'Delete all data?',
+  deleteBody:
+    "Your history, phrasebook, tutor chats and offline packs are deleted from this device for good. Your settings, account, subscription and today's count remain.",
+  deleted: 'Deleted. Your settings, account and subscription remain.',
+  deleteFailed: 'Some data could not be deleted. Try again.',
+});
