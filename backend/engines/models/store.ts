@@ -79,11 +79,11 @@ export function createModelStore({ config, log }: { config: Config; log: Log }):
 
   const replaceFiles = (model: ModelSpec) => `Delete ${dirOf(model)} and restart to fetch it anew.`;
 
-  async function inspect(model: ModelSpec) {
+  async function inspect(model: ModelSpec, symptom: string) {
     const damaged = await removeDamagedFiles(dirOf(model)).catch(() => []);
     if (damaged.length)
       log.info(`${model.repo} will be fetched again: ${damaged.join(', ')} changed.`);
-    else setAside(model, RETRY_MS, 'its files do not load', replaceFiles(model));
+    else setAside(model, RETRY_MS, symptom, replaceFiles(model));
   }
 
   return {
@@ -102,9 +102,10 @@ export function createModelStore({ config, log }: { config: Config; log: Log }):
       if (!dir) throw unavailable(model);
       return dir;
     },
-    reportDamage(model) {
+    reportDamage(model, symptom = 'its files do not load') {
       const inspection =
-        inspections.get(model.repo) ?? inspect(model).finally(() => inspections.delete(model.repo));
+        inspections.get(model.repo) ??
+        inspect(model, symptom).finally(() => inspections.delete(model.repo));
       inspections.set(model.repo, inspection);
       return inspection;
     },

@@ -22,7 +22,7 @@ export interface ModelStore {
   /** Like `open`, but waits for the download. */
   fetch(model: ModelSpec): Promise<string>;
   /** Call when an engine cannot load the files: damaged ones are downloaded again. */
-  reportDamage(model: ModelSpec): Promise<void>;
+  reportDamage(model: ModelSpec, symptom?: string): Promise<void>;
   /** Puts a model that failed its check out of reach for a day, or until a restart. */
   reject(model: ModelSpec, reason: string): void;
   close(): void;

@@ -16,6 +16,7 @@ import { findFault, pairsToCheck } from './self-check';
 const OTHER_ENGINES_MB = 900;
 /** Inside the app's 8 s timeout. */
 const CHECK_WAIT_MS = 4_000;
+const MAX_INTERRUPTIONS = 5;
 
 const passedSchema = z.object({ version: z.literal(1), fingerprint: z.string() });
 const passedNote = (dir: string) => path.join(dir, '.passed.json');
@@ -33,12 +34,13 @@ export function createCheckedModels({ config, log, models }: EngineContext) {
       : createNeuralEngine({ dir, architecture, log }),
   );
   const trusted = new Map<TranslationModel, Promise<string>>();
+  const interruptions = new Map<TranslationModel, number>();
   let closed = false;
 
-  async function reportDamage(model: TranslationModel) {
+  async function reportDamage(model: TranslationModel, symptom?: string) {
     trusted.delete(model);
     pool.unload(model);
-    await models.reportDamage(model);
+    await models.reportDamage(model, symptom);
   }
 
   async function runCheck(model: TranslationModel, dir: string): Promise<string | undefined> {
@@ -47,6 +49,12 @@ export function createCheckedModels({ config, log, models }: EngineContext) {
     try {
       const fault = await findFault(lease!.engine, pairsToCheck(model));
       if (fault) return fault;
+    } catch (error) {
+      // An engine that dies is only "busy", but one that dies on every try must give way.
+      interruptions.set(model, (interruptions.get(model) ?? 0) + 1);
+      if (interruptions.get(model) !== MAX_INTERRUPTIONS) throw error;
+      interruptions.delete(model);
+      return 'its engine kept stopping';
     } finally {
       lease?.release();
     }
@@ -68,9 +76,10 @@ export function createCheckedModels({ config, log, models }: EngineContext) {
       checkOnce(model, dir).catch(async (error: unknown) => {
         trusted.delete(model);
         if (!isUnavailable(error)) throw error;
-        await reportDamage(model);
+        const { message } = error as Failure;
+        await reportDamage(model, message);
         // Files that are still there are what the hub sent, so another download would not help.
-        if (models.onDisk(model)) models.reject(model, (error as Failure).message);
+        if (models.onDisk(model)) models.reject(model, message);
         throw error;
       });
     trusted.set(model, verdict);

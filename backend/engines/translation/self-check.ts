@@ -1,10 +1,13 @@
 import { backgroundJob } from '@/backend/engines/job';
 import { CHECK_SENTENCES } from '@/backend/engines/models/registry';
 import { Failure } from '@/backend/failure';
+import { detectLanguage } from '@/core/detection';
 import type { Pair, SentenceEngine } from './types';
 
 /** Low enough for other wordings of the same sentences, and above that of unrelated text. */
 const MIN_LIKENESS = 0.3;
+const COPY_LIKENESS = 0.8;
+const SURE = 0.8;
 const MAX_LENGTH_RATIO = 2.5;
 
 const lettersOf = (text: string) => [...text.toLowerCase().replace(/[^\p{L}\p{M}]/gu, '')];
@@ -29,7 +32,12 @@ export function faultIn(outputs: string[], { source, target }: Pair): string | u
 
   const likenessTo = (language: string) =>
     likeness(output, CHECK_SENTENCES[language]?.join(' ') ?? '');
-  if (likenessTo(target) < MIN_LIKENESS || likenessTo(source) >= likenessTo(target)) {
+  const leftInSource = outputs.some((sentence, at) => {
+    const { detectedLang, confidence } = detectLanguage(sentence);
+    const isSource = detectedLang === source && confidence >= SURE;
+    return isSource && likeness(sentence, expected[at] ?? '') < COPY_LIKENESS;
+  });
+  if (likenessTo(target) < MIN_LIKENESS || likenessTo(source) > COPY_LIKENESS || leftInSource) {
     return `${source} to ${target} came out as "${output}"`;
   }
   return undefined;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { backgroundJob } from '@/backend/engines/job';
 import { createLlamaEngine } from '@/backend/engines/llama';
-import { hyMtPrompt } from '@/backend/engines/llama/hy-mt';
+import { createHyMtEngine, hyMtPrompt } from '@/backend/engines/llama/hy-mt';
 import { packagePath } from '@/backend/paths';
 
 const file = packagePath('.test-models/smollm2/SmolLM2-135M-Instruct.Q4_1.gguf');
@@ -72,4 +72,18 @@ test('a file that is no model is unavailable', async (t) => {
 test('asks Hy-MT3 for the script that the language list names', () => {
   assert.match(hyMtPrompt('Hello', 'kk'), /^Translate the following text into Cyrillic Kazakh\. /);
   assert.match(hyMtPrompt('Hello', 'sw'), /into Swahili\. .*:\n\nHello$/);
+});
+
+test('the translation engine answers, and refuses a crowd at once except for Pro', async (t) => {
+  const translator = createHyMtEngine(file);
+  t.after(() => translator.stop());
+  const crowd = new AbortController();
+  const send = (job) =>
+    translator.translate('The hotel is closed.', { source: 'en', target: 'es' }, job);
+  const admitted = Array.from({ length: 6 }, () => send({ signal: crowd.signal, pro: false }));
+  await assert.rejects(send(backgroundJob()), { code: 'busy' });
+  const forPro = send({ ...backgroundJob(), pro: true });
+  crowd.abort();
+  await Promise.allSettled(admitted);
+  assert.match(await forPro, /hotel/i);
 });
