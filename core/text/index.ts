@@ -1,4 +1,4 @@
-export { cleanText } from './clean';
+export { cleanText, weightOf } from './clean';
 export { hasWords, wordsOnly } from './literals';
 export { splitSentences } from './sentences';
 export { TranslationRejected } from './plausibility';
