@@ -1,0 +1,2 @@
+export const AccountRows = () => null;
+export const SignInForm = (_props: { onDone: () => void }) => null;

@@ -1,0 +1,2 @@
+export { ads } from './logic/pacing';
+export { AdBanner, InterstitialHost } from './ui/Ads';
