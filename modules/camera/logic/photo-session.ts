@@ -1,0 +1,257 @@
+import { createStore } from 'zustand';
+import {
+  Operation,
+  type BlocksResult,
+  type Outcome,
+  type PairChoice,
+  type Problem,
+} from '@/modules/translation';
+import { AUTO } from '@/schemas/languages';
+import type { Recognition } from '@/schemas/recognition';
+import type { TranslatedBlock } from '@/schemas/translation';
+import { readOnBackend } from '../data/backend-reader';
+import { deviceReader } from '../data/device-reader';
+import { discard, makeCopy, openFile, readSwatch } from '../data/photo-files';
+import { blocksOf, groupLines, turnUpright, type Row } from './blocks';
+import { colourReader, type Pixels } from './colours';
+import type { DeviceReading } from './device-reading';
+import type { Bounds } from './geometry';
+import { BadFile, checkImageFile, type FileFault } from './image-file';
+import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
+import { chooseBlocks, listedRows, photoTexts, type Translations } from './photo-text';
+import { planSlots, type Slot } from './slots';
+
+export type Stage = 'opening' | 'reading' | 'translating';
+
+export type Trouble =
+  | Problem
+  | { kind: 'bad-file'; fault: FileFault }
+  | { kind: 'no-text' }
+  /** The phone cannot read this script, or seems to have misread it. */
+  | { kind: 'needs-backend'; doubtful: boolean };
+
+export interface PhotoState {
+  photo?: Photo;
+  /** Undefined once nothing is under way. */
+  stage?: Stage;
+  /** The share of a model that the backend has downloaded. */
+  preparing?: number;
+  trouble?: Trouble;
+  readByBackend: boolean;
+  cropped: boolean;
+  rows: Row[];
+  slots: Slot[];
+  translations: Translations;
+  result?: BlocksResult;
+}
+
+const UNTRANSLATED = { translations: {}, result: undefined };
+const UNREAD = { ...UNTRANSLATED, rows: [], slots: [] };
+/** Blocks that arrive together are drawn together. */
+const BATCH_MS = 30;
+
+/** One open photo, from its file to its translations. Whatever is done to it counts once. */
+export class PhotoSession {
+  readonly operation = new Operation('photo');
+  readonly store = createStore<PhotoState>(() => ({
+    ...UNREAD,
+    stage: 'opening',
+    readByBackend: !deviceReader,
+    cropped: false,
+  }));
+
+  private framing: Framing = { crop: WHOLE, turn: 0 };
+  private shownFraming: Framing | undefined;
+  private turnedByHand = false;
+  private trustsDevice = false;
+  private corrected = false;
+  private running = new AbortController();
+
+  constructor(
+    private readonly originalUri: string,
+    private pair: PairChoice,
+  ) {}
+
+  /** Starts, or goes on from wherever it stopped: after a failure, a purchase or a pack's download. */
+  resume = () =>
+    this.run((signal) => (this.state.rows.length > 0 ? this.translate(signal) : this.read(signal)));
+
+  /** The user has agreed to send this photo. */
+  readOnBackend = () => {
+    this.store.setState({ readByBackend: true });
+    return this.run((signal) => this.read(signal));
+  };
+
+  acceptDoubtfulReading = () => {
+    this.trustsDevice = true;
+    return this.run((signal) => this.read(signal));
+  };
+
+  rotate = () => {
+    this.turnedByHand = true;
+    return this.frame({ ...this.framing, turn: addTurns(this.framing.turn, 90) });
+  };
+
+  crop = (shown: Bounds) => this.frame(cropFurther(this.framing, shown));
+
+  uncrop = () => this.frame({ ...this.framing, crop: WHOLE });
+
+  /** Readers depend on the source, so a new one reads the photo again, unless that loses typing. */
+  setPair(pair: PairChoice) {
+    const rereads = pair.source !== this.pair.source && !this.corrected;
+    this.pair = pair;
+    this.store.setState(rereads ? UNREAD : UNTRANSLATED);
+    return this.resume();
+  }
+
+  correct(id: string, text: string) {
+    this.corrected = true;
+    const { rows, translations } = this.state;
+    this.store.setState({
+      rows: rows.map((row) =>
+        row.block.id === id ? { ...row, block: { ...row.block, text } } : row,
+      ),
+      translations: { ...translations, [id]: undefined },
+    });
+    return this.resume();
+  }
+
+  close(): void {
+    this.running.abort();
+    if (this.state.photo) discard(this.state.photo.uri);
+    discard(this.originalUri);
+    this.operation.leave();
+  }
+
+  private get state() {
+    return this.store.getState();
+  }
+
+  private frame(framing: Framing) {
+    this.framing = framing;
+    return this.run((signal) => this.read(signal));
+  }
+
+  /** Runs work in place of whatever was running. */
+  private async run(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    this.running.abort();
+    const { signal } = (this.running = new AbortController());
+    this.store.setState({ trouble: undefined });
+    try {
+      await work(signal);
+    } catch (error) {
+      // Readers and engines report through outcomes, so what is thrown comes from the file.
+      const fault = error instanceof BadFile ? error.fault : 'undecodable';
+      this.update(signal, { trouble: { kind: 'bad-file', fault } });
+    }
+    this.update(signal, { stage: undefined, preparing: undefined });
+  }
+
+  private update(signal: AbortSignal, change: Partial<PhotoState>) {
+    if (!signal.aborted) this.store.setState(change);
+  }
+
+  private begin(stage: Stage, signal: AbortSignal) {
+    this.update(signal, { stage, preparing: undefined });
+    return { signal, onPreparing: (preparing: number) => this.update(signal, { preparing }) };
+  }
+
+  private resultOf<Result>(outcome: Outcome<Result>, signal: AbortSignal) {
+    if (outcome.status === 'failed') this.update(signal, { trouble: outcome.problem });
+    return outcome.status === 'done' && !signal.aborted ? outcome.result : undefined;
+  }
+
+  private async showCopy(framing: Framing, signal: AbortSignal): Promise<Photo | undefined> {
+    if (!this.shownFraming) await checkImageFile(await openFile(this.originalUri));
+    const photo = await makeCopy(this.originalUri, framing);
+    const replaced = signal.aborted ? photo : this.state.photo;
+    if (replaced) discard(replaced.uri);
+    if (signal.aborted) return undefined;
+    this.framing = this.shownFraming = framing;
+    this.store.setState({ photo, cropped: framing.crop !== WHOLE });
+    return photo;
+  }
+
+  private async read(signal: AbortSignal) {
+    this.update(signal, { ...UNREAD, stage: 'opening' });
+    this.corrected = false;
+    const current = this.shownFraming === this.framing;
+    let photo = current ? this.state.photo : await this.showCopy(this.framing, signal);
+    if (!photo) return;
+
+    let [recognition, swatch]: [Recognition | undefined, Pixels] = await Promise.all([
+      this.recognize(photo, signal),
+      readSwatch(photo),
+    ]);
+    if (!recognition) return;
+    if (recognition.rotation !== 0 && !this.turnedByHand) {
+      const turn = addTurns(this.framing.turn, recognition.rotation);
+      photo = await this.showCopy({ ...this.framing, turn }, signal);
+      if (!photo) return;
+      [recognition, swatch] = [turnUpright(recognition), await readSwatch(photo)];
+    }
+
+    const rows = groupLines(recognition.lines);
+    if (listedRows(rows).length === 0) {
+      return this.update(signal, { trouble: { kind: 'no-text' } });
+    }
+    const slots = planSlots(blocksOf(rows), photo, colourReader(swatch, photo));
+    this.update(signal, { rows, slots });
+    if (!signal.aborted) await this.translate(signal);
+  }
+
+  private async recognize(photo: Photo, signal: AbortSignal): Promise<Recognition | undefined> {
+    const { source } = this.pair;
+    const device = this.state.readByBackend ? undefined : deviceReader;
+    const askToSend = (doubtful: boolean) =>
+      void this.update(signal, { trouble: { kind: 'needs-backend', doubtful } });
+    if (device && !device.reads(source)) return askToSend(false);
+
+    const outcome = await this.operation.gate<Recognition & Partial<DeviceReading>>(
+      this.begin('reading', signal),
+      (attempt) =>
+        device ? device.read(photo, source, signal) : readOnBackend(photo, source, attempt),
+    );
+    const reading = this.resultOf(outcome, signal);
+    return reading?.doubtful && !this.trustsDevice ? askToSend(true) : reading;
+  }
+
+  /** Translates the blocks that have no translation yet. */
+  private async translate(signal: AbortSignal) {
+    const { rows, result: earlier } = this.state;
+    const translations = { ...this.state.translations };
+    const blocks = chooseBlocks(rows).sent.filter(({ id }) => !translations[id]);
+    if (blocks.length === 0) return;
+
+    let batch: ReturnType<typeof setTimeout> | undefined;
+    const show = () => {
+      clearTimeout(batch);
+      batch = undefined;
+      this.update(signal, { translations: { ...translations } });
+    };
+    const asked = new Set(blocks.map(({ id }) => id));
+    const note = (block: TranslatedBlock) => {
+      if (asked.has(block.id) && block.text.trim()) translations[block.id] = block;
+    };
+
+    // A few blocks alone are too little to detect from, so they keep the whole photo's language.
+    const known = this.pair.source === AUTO && earlier && !earlier.unchanged;
+    const pair = known ? { ...this.pair, source: earlier.sourceLang } : this.pair;
+    const outcome = await this.operation.translateBlocks(blocks, pair, {
+      ...this.begin('translating', signal),
+      onBlock(block) {
+        note(block);
+        batch ??= setTimeout(show, BATCH_MS);
+      },
+      describe(result) {
+        result.blocks.forEach(note);
+        return photoTexts(rows, ({ block }) => translations[block.id]?.text);
+      },
+    });
+    show();
+    const result = this.resultOf(outcome, signal);
+    if (result && !(earlier && result.unchanged)) {
+      this.store.setState({ result: { ...result, basic: result.basic ?? earlier?.basic } });
+    }
+  }
+}

@@ -1,0 +1,109 @@
+import type { Paint } from './colours';
+import { cutText, fitText, LEADING, toUnits, type SetText, type Unit } from './fit-text';
+import { boxAt, clamp, sizeOf, turned, type Bounds, type Box, type Size } from './geometry';
+import type { Alignment } from './paragraphs';
+import type { Slot } from './slots';
+
+/** A translation, set in type over the block it replaces. Measures are the photo's pixels. */
+export interface Plate extends Pick<SetText, 'lines' | 'fontSize' | 'cut'> {
+  box: Box;
+  align: Alignment;
+  /** Between the text and the plate's left and right edges. */
+  inset: number;
+  paint: Paint;
+  weight: Slot['weight'];
+}
+
+/** As a share of the photo's long side: still legible at the closest zoom. */
+const SMALLEST_TYPE = 1 / 200;
+/** As shares of the print's size: how far type shrinks before its plate may spread further. */
+const SHRINK_IN_COVER = 0.8;
+const SHRINK_ON_GROUND = 0.42;
+const SHRINK_IN_ROOM = 0.15;
+
+export const smallestType = ({ fontSize }: Slot, photo: Size) =>
+  Math.min(
+    fontSize * SHRINK_ON_GROUND,
+    Math.max(fontSize * SHRINK_IN_ROOM, SMALLEST_TYPE * Math.max(photo.width, photo.height)),
+  );
+
+/** Vertical writing's bounds as seen by text that runs across it. */
+const across = ({ left, top, right, bottom }: Bounds): Bounds => ({
+  left: -bottom,
+  right: -top,
+  top: left,
+  bottom: right,
+});
+
+const turnSlot = (slot: Slot): Slot => ({
+  ...slot,
+  block: { ...slot.block, box: turned(slot.block.box, -1), align: 'center' },
+  cover: across(slot.cover),
+  ground: across(slot.ground),
+  room: across(slot.room),
+});
+
+type Range = [number, number];
+
+/** Widens a stretch to `length` within its limits, keeping the end that `anchor` names. */
+function stretch([start, end]: Range, [least, most]: Range, length: number, anchor: number) {
+  const size = Math.min(most - least, Math.max(end - start, length));
+  const from = clamp(start - anchor * (size - (end - start)), least, most - size);
+  return [from, from + size] as const;
+}
+
+const ANCHORS = { left: 0, center: 0.5, right: 1 };
+const insetOf = ({ fontSize }: Slot) => 0.12 * fontSize;
+
+function spaceIn(slot: Slot, bounds: Bounds): Size {
+  const { width, height } = sizeOf(bounds);
+  return { width: Math.max(width / 2, width - 2 * insetOf(slot)), height };
+}
+
+function place(slot: Slot, text: SetText, limits: Bounds): Plate {
+  const { block, cover, paint, weight } = slot;
+  const inset = (sizeOf(limits).width - spaceIn(slot, limits).width) / 2;
+  const [left, right] = stretch(
+    [cover.left, cover.right],
+    [limits.left, limits.right],
+    text.width + 2 * inset,
+    ANCHORS[block.align],
+  );
+  const [top, bottom] = stretch(
+    [cover.top, cover.bottom],
+    [limits.top, limits.bottom],
+    text.height,
+    0.5,
+  );
+  const { lines, fontSize, cut } = text;
+  const box = boxAt(block.box, { left, top, right, bottom });
+  return { box, lines, fontSize, cut, align: block.align, inset, paint, weight };
+}
+
+/** Stays on the print if it can, then spreads over plain ground, then over whatever is free. */
+function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
+  const { cover, ground, room, fontSize } = slot;
+  const largest = Math.min(fontSize, sizeOf(cover).height / LEADING);
+  const sideways = { ...ground, top: cover.top, bottom: cover.bottom };
+  const attempts: [Bounds, number, number][] = [
+    [cover, largest, SHRINK_IN_COVER * largest],
+    [sideways, SHRINK_IN_COVER * largest, 0.7 * largest],
+    [ground, SHRINK_IN_COVER * largest, SHRINK_ON_GROUND * fontSize],
+    [room, Math.max(least, SHRINK_ON_GROUND * fontSize), least],
+  ];
+  for (const [limits, from, to] of attempts) {
+    const text = fitText(units, spaceIn(slot, limits), from, Math.max(to, least));
+    if (text) return place(slot, text, limits);
+  }
+  return undefined;
+}
+
+export function setPlate(slot: Slot, translation: string, photo: Size): Plate {
+  const units = toUnits(translation);
+  const least = smallestType(slot, photo);
+  const along = setWhole(slot, units, least);
+  // Level words are easier to read than a spine's, so a wall strip gets them unless they are tiny.
+  const level = slot.block.vertical ? setWhole(turnSlot(slot), units, least) : undefined;
+  if (level && level.fontSize >= 0.6 * (along?.fontSize ?? 0)) return level;
+  return along ?? place(slot, cutText(units, spaceIn(slot, slot.room), least), slot.room);
+}

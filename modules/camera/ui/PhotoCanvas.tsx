@@ -1,0 +1,128 @@
+import { Image } from 'expo-image';
+import { useMemo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { space } from '@/lib/theme';
+import type { Point } from '@/schemas/recognition';
+import { rowText } from '../logic/blocks';
+import type { Entry } from '../logic/entries';
+import { boundsIn, type Size } from '../logic/geometry';
+import type { Photo } from '../logic/photo';
+import type { Slot } from '../logic/slots';
+import { nearestTo, UNZOOMED, viewportFor, zoomOnto } from '../logic/viewport';
+import { t } from '../strings';
+import { BlockView } from './BlockView';
+import { CropFrame, type Cropping } from './CropFrame';
+import { ZoomView } from './ZoomView';
+
+interface PhotoCanvasProps {
+  photo: Photo;
+  entries: Entry[];
+  slots: Slot[];
+  lang: string;
+  showsOriginal: boolean;
+  selectedId?: string;
+  onOpen: (id: string) => void;
+  /** Shows a crop frame in place of the plates. */
+  crop?: Cropping;
+}
+
+function spokenLabel(entry: Entry): string {
+  const { status, translation } = entry;
+  const text = rowText(entry, translation);
+  return status === 'failed' || status === 'leftOut' ? `${t(`status.${status}`)}: ${text}` : text;
+}
+
+const tappableBoxes = ({ block, prices, plate }: Entry) => [
+  plate?.box ?? block.box,
+  ...prices.map(({ box }) => box),
+];
+
+function Picture({ photo }: { photo: Photo }) {
+  return (
+    <Image
+      source={photo.uri}
+      alt={t('photo')}
+      accessibilityLabel={t('photo')}
+      contentFit="fill"
+      cachePolicy="none"
+      allowDownscaling={false}
+      draggable={false}
+      style={StyleSheet.absoluteFill}
+      testID="photo"
+    />
+  );
+}
+
+function Overlaid(props: PhotoCanvasProps & { view: Size }) {
+  const { photo, view, entries, slots, lang, showsOriginal, selectedId, onOpen } = props;
+  const viewport = useMemo(() => viewportFor(view, photo), [view, photo]);
+
+  // Found once for each reading, so that a notice coming or going does not undo the user's zoom.
+  const [opening, setOpening] = useState({ slots: [] as Slot[], width: 0, zoom: UNZOOMED });
+  if (opening.slots !== slots || opening.width !== view.width) {
+    const text = boundsIn({ x: 0, y: 0, angle: 0 }, entries.flatMap(tappableBoxes));
+    setOpening({
+      slots,
+      width: view.width,
+      zoom: entries.length > 0 ? zoomOnto(text, viewport) : { ...UNZOOMED },
+    });
+  }
+
+  function openNearest(point: Point, reach: number) {
+    const entry = nearestTo(point, entries, tappableBoxes, reach);
+    if (entry) onOpen(entry.block.id);
+  }
+
+  return (
+    <ZoomView viewport={viewport} resting={opening.zoom} onTap={openNearest}>
+      <Picture photo={photo} />
+      {entries.map((entry) => (
+        <BlockView
+          key={entry.block.id}
+          id={entry.block.id}
+          box={entry.block.box}
+          plate={showsOriginal ? undefined : entry.plate}
+          status={showsOriginal ? 'asPrinted' : entry.status}
+          label={showsOriginal ? rowText(entry) : spokenLabel(entry)}
+          lang={lang}
+          fit={viewport.fit}
+          selected={entry.block.id === selectedId}
+          onOpen={onOpen}
+        />
+      ))}
+    </ZoomView>
+  );
+}
+
+/** Leaves room for a thumb on the crop frame's corners. */
+const CROP_MARGIN = 2 * space.xxl;
+
+export function PhotoCanvas(props: PhotoCanvasProps) {
+  const { photo, crop } = props;
+  const [view, setView] = useState<Size>();
+  const size =
+    view &&
+    viewportFor({ width: view.width - CROP_MARGIN, height: view.height - CROP_MARGIN }, photo)
+      .fitted;
+  return (
+    <View
+      style={[styles.canvas, crop && styles.centred]}
+      onLayout={({ nativeEvent }) => setView(nativeEvent.layout)}
+      testID="photo-canvas"
+    >
+      {view && view.height > 0 && !crop && <Overlaid {...props} view={view} />}
+      {size && crop && (
+        <View style={size}>
+          <Picture photo={photo} />
+          <CropFrame {...crop} size={size} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A right-to-left interface must not mirror places on a photo.
+  canvas: { flex: 1, ...(Platform.OS !== 'web' && { direction: 'ltr' }) },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+});
