@@ -1,4 +1,4 @@
-import { countLetters, hasLetters } from './scripts';
+import { hasLetters } from './scripts';
 import { endsInLinkWord } from './wording';
 
 const CODES = 'EUR|USD|GBP|CHF|JPY|CNY|RMB|KRW|THB|VND|IDR|INR|PLN|CZK|HUF|SEK|NOK|DKK|RUB|AED|MXN';
@@ -58,7 +58,7 @@ export function splitAtPrices(text: string, inPriceList: boolean): Span[] {
   for (const { 0: price, index } of text.matchAll(ANY_PRICE)) {
     const before = text.slice(done, index);
     const after = withoutLeaders(text.slice(index + price.length));
-    const endsItem = countLetters(after) < 2 || isPrice(after);
+    const endsItem = !hasLetters(after) || isPrice(after);
     const startsAnother = /^[\p{Lu}\p{Lo}]./u.test(after) && (index === 0 || endsInNumber(after));
     const plain = isBareNumber(price)
       ? endsItem && (/[.·…_]{2} ?$/.test(before) || isLikelyPrice(price, before, inPriceList))

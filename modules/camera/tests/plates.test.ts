@@ -1,0 +1,204 @@
+import fc from 'fast-check';
+import { turnUpright } from '../logic/blocks';
+import { contrast, readable } from '../logic/colours';
+import { LEADING } from '../logic/fit-text';
+import { boundsOf, boxFromCorners, cornersOf, sharedArea } from '../logic/geometry';
+import { deviceLines, toRecognizedLines } from '../logic/ml-kit-lines';
+import { turnNeeded } from '../logic/ml-kit-merge';
+import { textWidth } from '../logic/text-width';
+import { keepInView, toPhotoPoint, UNZOOMED, viewportFor, zoomAt } from '../logic/viewport';
+import { mlKitResult } from './support/ml-kit-shape';
+import {
+  collisions,
+  DISHES,
+  intersectionOverUnion,
+  line,
+  menu,
+  overlay,
+  PHOTO,
+  photographed,
+  rectangle,
+  stack,
+  strip,
+} from './support/scenes';
+
+const inEnglish = (text) => new Map(DISHES).get(text);
+
+function fromMlKit(platform) {
+  return (lines) => {
+    const read = deviceLines(mlKitResult(lines, platform));
+    const rotation = turnNeeded(read);
+    return { rotation, lines: toRecognizedLines(read, rotation === 0) };
+  };
+}
+
+describe.each([
+  ['the backend', (lines, rotation) => ({ lines, rotation })],
+  ['ML Kit on Android', fromMlKit('android')],
+  ['ML Kit on iOS', fromMlKit('ios')],
+])('from the lines of %s', (_reader, read) => {
+  test('plates lie on their text and on nothing else, at any tilt, lean and orientation', () => {
+    const scores = [];
+    for (const columns of [1, 2]) {
+      for (const degrees of [-30, 0, 12]) {
+        for (const lean of [
+          [0, 0],
+          [0.2, 0],
+          [-0.1, 0.25],
+        ]) {
+          for (const rotation of [0, 90, 180, 270]) {
+            const page = menu(columns, columns === 1 ? 38 : 56);
+            const taken = photographed(page, { degrees: degrees - rotation, lean });
+            const result = overlay(
+              turnUpright({ ...PHOTO, ...read(taken, rotation) }).lines,
+              inEnglish,
+            );
+            expect(collisions(result)).toEqual([]);
+            for (const { text, corners } of photographed(page, { degrees, lean })) {
+              const plate = result.plates.find(({ source }) => source === text);
+              if (inEnglish(text))
+                scores.push(plate ? intersectionOverUnion(plate.box, boxFromCorners(corners)) : 0);
+            }
+          }
+        }
+      }
+    }
+    expect(scores.filter((score) => score >= 0.7).length / scores.length).toBeGreaterThanOrEqual(
+      0.95,
+    );
+  });
+});
+
+test('whatever the lines and translations, plates hold their text and never collide', () => {
+  const place = fc.integer({ min: 700, max: 1300 });
+  const anyLine = fc
+    .tuple(
+      fc.constantFrom('Sopa de ajo', 'con pan', '6,50', '禁煙', 'Flan 5,00 €'),
+      place,
+      place,
+      fc.integer({ min: 12, max: 70 }),
+      fc.integer({ min: -40, max: 40 }),
+    )
+    .map(
+      ([text, x, y, size, degrees]) => photographed([line(text, x, y, { size })], { degrees })[0],
+    );
+  fc.assert(
+    fc.property(
+      fc.array(anyLine, { maxLength: 25 }),
+      fc.lorem({ maxCount: 20 }),
+      (lines, translation) => {
+        const result = overlay(lines, () => translation);
+        expect(collisions(result)).toEqual([]);
+        for (const { box, lines: set, fontSize, cut } of result.plates) {
+          expect(Math.max(...set.map(textWidth)) * fontSize).toBeLessThanOrEqual(box.width + 0.01);
+          expect(set.length * fontSize * LEADING).toBeLessThanOrEqual(box.height + 0.01);
+          if (!cut) expect(set.join(' ')).toBe(translation);
+        }
+      },
+    ),
+    { seed: 3, numRuns: 60 },
+  );
+});
+
+describe('tight rows', () => {
+  const rows = stack(['禁煙', '会計'], 100, 100, { pitch: 34 });
+
+  test('take a longer translation without overlapping', () => {
+    const result = overlay(rows, (text) => (text === '禁煙' ? 'Rauchen verboten' : 'Rechnung'));
+    expect(collisions(result)).toEqual([]);
+    expect(result.plates.map(({ lines }) => lines.join(' '))).toEqual([
+      'Rauchen verboten',
+      'Rechnung',
+    ]);
+  });
+
+  test('cut what cannot fit, rather than set it too small to read', () => {
+    const result = overlay(rows, () => 'Das Rauchen ist im ganzen Haus verboten. '.repeat(12));
+    expect(collisions(result)).toEqual([]);
+    for (const { cut, lines, fontSize } of result.plates) {
+      expect([cut, lines.at(-1).at(-1)]).toEqual([true, '…']);
+      expect(fontSize).toBeGreaterThanOrEqual(10);
+    }
+  });
+});
+
+test('wall strips get whole words at a readable size', () => {
+  const result = overlay([strip('枝豆', 100, 100), strip('焼き鳥', 150, 100)], (text) =>
+    text === '枝豆' ? 'Green soybeans' : 'Grilled chicken',
+  );
+  expect(collisions(result)).toEqual([]);
+  expect(result.plates.map(({ lines }) => lines.join(' '))).toEqual([
+    'Grilled chicken',
+    'Green soybeans',
+  ]);
+  for (const { fontSize } of result.plates) expect(fontSize).toBeGreaterThan(18);
+});
+
+test('an Arabic translation stays where the dish was, and leaves its price showing', () => {
+  const printed = line('Menú del día 12,50 €', 100, 100);
+  const price = boxFromCorners(line('12,50 €', printed.corners[1][0], 100, { anchor: 1 }).corners);
+  const { plates } = overlay([printed], () => 'قائمة اليوم');
+  expect(plates.map(({ lines }) => lines)).toEqual([['قائمة اليوم']]);
+  expect(sharedArea(plates[0].box, price)).toBe(0);
+  expect(boundsOf(cornersOf(plates[0].box)).left).toBeCloseTo(100, -1);
+});
+
+describe('colours', () => {
+  const [GREEN, YELLOW, SKY] = [
+    [10, 80, 50],
+    [250, 220, 40],
+    [160, 200, 250],
+  ];
+  const sign = [{ text: 'Salida', corners: rectangle(500, 500, 200, 60) }];
+  const colourAt = (x, y) => {
+    if (x < 440 || x > 760 || y < 470 || y > 590) return SKY;
+    return x > 505 && x < 695 && y > 510 && y < 550 && x % 12 < 4 ? YELLOW : GREEN;
+  };
+
+  test('a plate takes the ground and the ink of its sign', () => {
+    const [{ paint }] = overlay(sign, () => 'Exit', colourAt).plates;
+    expect(paint.grounds).toEqual([GREEN, GREEN, GREEN]);
+    expect(contrast(paint.ink, YELLOW)).toBeLessThan(1.3);
+    expect(paint.ink[2]).toBeLessThan(80);
+  });
+
+  test('a longer translation stays within the sign', () => {
+    const [{ box }] = overlay(sign, () => 'Emergency exit this way', colourAt).plates;
+    expect(cornersOf(box).map((corner) => colourAt(...corner))).toEqual([
+      GREEN,
+      GREEN,
+      GREEN,
+      GREEN,
+    ]);
+  });
+
+  test('any print is given AA contrast', () => {
+    const channel = fc.integer({ min: 0, max: 255 });
+    const colour = fc.tuple(channel, channel, channel);
+    fc.assert(
+      fc.property(fc.tuple(colour, colour, colour), colour, (grounds, ink) => {
+        const paint = readable({ grounds, ink });
+        for (const ground of paint.grounds)
+          expect(contrast(paint.ink, ground)).toBeGreaterThanOrEqual(4.5);
+      }),
+      { seed: 4, numRuns: 500 },
+    );
+  });
+});
+
+test.each([[{ width: 390, height: 700 }], [{ width: 800, height: 300 }]])(
+  'in a view of %j, zooming keeps what is under the fingers there',
+  (view) => {
+    const viewport = viewportFor(view, { width: 2000, height: 1500 });
+    const centre = [view.width / 2, view.height / 2];
+    expect(toPhotoPoint(centre, UNZOOMED, viewport)).toEqual([1000, 750]);
+    const fingers = [centre[0] + 30, centre[1] - 20];
+    const zoomed = zoomAt(UNZOOMED, 3, fingers, viewport);
+    const rounded = (zoom) => toPhotoPoint(fingers, zoom, viewport).map(Math.round);
+    expect([zoomed.scale, rounded(zoomed)]).toEqual([3, rounded(UNZOOMED)]);
+    const dragged = keepInView({ scale: 3, x: 9999, y: 9999 }, viewport);
+    expect(toPhotoPoint([0, 0], dragged, viewport).map((at) => Math.abs(Math.round(at)))).toEqual([
+      0, 0,
+    ]);
+  },
+);
