@@ -18,13 +18,12 @@ function withoutMessage(error: unknown): Error {
 
 async function send(report: Error): Promise<void> {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- it throws when not linked
-  const { getCrashlytics, recordError } =
-    require('@react-native-firebase/crashlytics') as Crashlytics;
+  const firebase = require('@react-native-firebase/crashlytics') as Crashlytics;
   // Starting Crashlytics installs a handler of its own, which would send messages whole.
   const handler = ErrorUtils.getGlobalHandler();
-  const crashlytics = getCrashlytics();
+  const crashlytics = firebase.getCrashlytics();
   ErrorUtils.setGlobalHandler(handler);
-  recordError(crashlytics, report, report.name);
+  firebase.recordError(crashlytics, report, report.name);
 }
 
 /** Does nothing in a build made without Firebase's files. */

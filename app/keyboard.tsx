@@ -1,0 +1,1 @@
+export { KeyboardSetupScreen as default } from '@/modules/keyboard';
