@@ -63,7 +63,7 @@ function defaultModel({ models }: EngineContext): TutorModel {
 
   async function vet(dir: string) {
     const note = path.join(dir, '.tutor-check.json');
-    const fingerprint = await fingerprintOf(GEMMA, dir);
+    const fingerprint = await fingerprintOf([path.join(dir, GEMMA.files[0])]);
     if ((await readNote(note, passedSchema))?.fingerprint === fingerprint) return;
     if (await canTutor(chatIn(dir))) return writeNote(note, { version: 1, fingerprint });
     engine?.stop();

@@ -1,0 +1,1 @@
+export { deleteAllChats } from './logic/conversation';
