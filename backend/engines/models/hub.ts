@@ -1,6 +1,5 @@
 import { createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import { clearTimeout, setTimeout } from 'node:timers';
 import { HubApiError, listFiles } from '@huggingface/hub';
 import * as z from 'zod';
 import { sizeOf } from './files';
@@ -97,9 +96,14 @@ export class Hub {
     work: (signal: AbortSignal, heard: () => void) => Promise<Result>,
   ) {
     const silence = new AbortController();
-    const timer = setTimeout(() => silence.abort(new Error('the hub is silent')), this.silenceMs);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const heard = () => {
+      clearTimeout(timer);
+      timer = setTimeout(() => silence.abort(new Error('the hub is silent')), this.silenceMs);
+    };
+    heard();
     try {
-      return await work(AbortSignal.any([silence.signal, this.closed]), () => timer.refresh());
+      return await work(AbortSignal.any([silence.signal, this.closed]), heard);
     } finally {
       clearTimeout(timer);
     }

@@ -1,9 +1,8 @@
-import { MODEL_FILES } from '@/core/decoder/model';
 import { AUTO } from '@/schemas/languages';
 import { MIN_DETECT_CONFIDENCE } from '@/schemas/limits';
-import { PACK_PIVOT, packFileName, type PackDirection, type PackListing } from '@/schemas/packs';
+import { PACK_PIVOT, type PackDirection, type PackListing } from '@/schemas/packs';
 import { usePacks } from '../data/pack-store';
-import type { ModelFiles } from '../data/types';
+import { modelOf } from '../data/model-files';
 import { verifyPack } from './downloads';
 
 interface Pair {
@@ -63,10 +62,7 @@ function stepThrough(lang: string, direction: PackDirection, pair: Pair) {
   if (lang === PACK_PIVOT) return [];
   const pack = usePacks.getState().ready[lang];
   if (!pack || !serves(pack, direction)) throw new Error('The pack is not on this device.');
-  const fileOf = (name: string) =>
-    pack.files.find((file) => file.name === packFileName(direction, name));
-  const model = Object.fromEntries(MODEL_FILES.map((name) => [name, fileOf(name)])) as ModelFiles;
-  return [{ pack, model, pair }];
+  return [{ pack, model: modelOf(pack, direction), pair }];
 }
 
 async function translate(
