@@ -16,7 +16,10 @@ const sessionFields = {
   level: z.enum(LEVELS),
   topic: z
     .string()
-    .refine((topic) => countChars(topic) <= MAX_TOPIC_CHARS, `At most ${MAX_TOPIC_CHARS} characters`)
+    .refine(
+      (topic) => countChars(topic) <= MAX_TOPIC_CHARS,
+      `At most ${MAX_TOPIC_CHARS} characters`,
+    )
     .nullable(),
 };
 

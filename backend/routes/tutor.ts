@@ -49,7 +49,9 @@ export function tutorRoutes({ accounts: { identify }, tutor, log }: Services) {
       const request = cleaned(await readJson(c, tutorRequestSchema));
       const turn = { userId: c.var.caller.userId };
       if ([...inFlight].filter(({ userId }) => userId === turn.userId).length >= TURNS_AT_ONCE) {
-        throw new Failure('rate_limited', 'Wait for the tutor to answer.', { retryAfterSeconds: 2 });
+        throw new Failure('rate_limited', 'Wait for the tutor to answer.', {
+          retryAfterSeconds: 2,
+        });
       }
       return replyInParts<TutorPart>(c, log, (emit) => {
         inFlight.add(turn);

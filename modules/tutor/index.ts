@@ -1,1 +1,3 @@
 export { deleteAllChats } from './logic/conversation';
+export { ChatScreen } from './ui/ChatScreen';
+export { TutorTab } from './ui/TutorTab';

@@ -28,10 +28,17 @@ export function createChatServer(url: string, config: Config): Chat {
   const { TUTOR_SERVER_KEY: key, TUTOR_SERVER_MODEL: model } = config;
   const failed = (why: string) => new Failure('model_unavailable', `The tutor's server ${why}.`);
 
-  const complete: Chat = async ({ messages, maxTokens, temperature = 0, jsonSchema }, job, onText) => {
+  const complete: Chat = async (
+    { messages, maxTokens, temperature = 0, jsonSchema },
+    job,
+    onText,
+  ) => {
     const response = await fetch(`${url}/v1/chat/completions`, {
       method: 'POST',
-      headers: { 'Content-Type': 'application/json', ...(key && { Authorization: `Bearer ${key}` }) },
+      headers: {
+        'Content-Type': 'application/json',
+        ...(key && { Authorization: `Bearer ${key}` }),
+      },
       body: JSON.stringify({
         model,
         messages: messages.map(({ role, text }) => ({ role, content: text })),
@@ -39,14 +46,19 @@ export function createChatServer(url: string, config: Config): Chat {
         temperature,
         stream: true,
         chat_template_kwargs: { enable_thinking: false },
-        response_format: jsonSchema && { type: 'json_schema', json_schema: { name: 'answer', schema: jsonSchema } },
+        response_format: jsonSchema && {
+          type: 'json_schema',
+          json_schema: { name: 'answer', schema: jsonSchema },
+        },
       }),
       signal: AbortSignal.any([job.signal, AbortSignal.timeout(REPLY_MS)]),
     });
     if (response.status === 429) throw busy();
     if (!response.ok || !response.body) throw failed(`answered ${response.status}`);
 
-    const events = response.body.pipeThrough(new TextDecoderStream()).pipeThrough(new EventSourceParserStream());
+    const events = response.body
+      .pipeThrough(new TextDecoderStream())
+      .pipeThrough(new EventSourceParserStream());
     let text = '';
     for await (const { data } of events) {
       const [choice] = chunkSchema.parse(JSON.parse(data)).choices;

@@ -20,7 +20,8 @@ export function mergeEdits(text: string, ...lists: Edit[][]): Edit[] {
     const trusted = [...merged];
     for (const edit of list) {
       const original = text.slice(edit.start, edit.end);
-      const clashes = merged.some((one) => overlap(one, edit)) || trusted.some((one) => touch(one, edit));
+      const clashes =
+        merged.some((one) => overlap(one, edit)) || trusted.some((one) => touch(one, edit));
       if (original.trim() !== '' && original !== edit.fix && !clashes) merged.push(edit);
     }
   }
@@ -30,9 +31,16 @@ export function mergeEdits(text: string, ...lists: Edit[][]): Edit[] {
 export function reviewOf(text: string, edits: Edit[]): Review {
   if (edits.length === 0) return { corrections: [] };
   return {
-    corrections: edits.map(({ start, end, fix, note }) => ({ original: text.slice(start, end), fix, note })),
+    corrections: edits.map(({ start, end, fix, note }) => ({
+      original: text.slice(start, end),
+      fix,
+      note,
+    })),
     correctedText: edits
-      .reduceRight((fixed, { start, end, fix }) => fixed.slice(0, start) + fix + fixed.slice(end), text)
+      .reduceRight(
+        (fixed, { start, end, fix }) => fixed.slice(0, start) + fix + fixed.slice(end),
+        text,
+      )
       .replace(/ {2,}/g, ' ')
       .trim(),
   };

@@ -43,7 +43,9 @@ export function createTutor(context: EngineContext & { translator: Translator })
   async function applyRules(turn: Turn, { lang, nativeLang }: TutorRequest, job: Job, emit: Emit) {
     const found = await languageTool.check(turn, lang, job.signal);
     const findings = await Promise.all(
-      found.map(async (one) => (lang === nativeLang ? one : { ...one, note: await noteOn(one.kind, nativeLang) })),
+      found.map(async (one) =>
+        lang === nativeLang ? one : { ...one, note: await noteOn(one.kind, nativeLang) },
+      ),
     );
     emit({ review: reviewOf(turn.text, mergeEdits(turn.text, findings)) });
     return findings;
@@ -62,7 +64,12 @@ export function createTutor(context: EngineContext & { translator: Translator })
     return reply;
   }
 
-  async function respond(request: TutorRequest, userId: string, job: Job, emit: Emit): Promise<TutorReply> {
+  async function respond(
+    request: TutorRequest,
+    userId: string,
+    job: Job,
+    emit: Emit,
+  ): Promise<TutorReply> {
     const { lang, messages } = request;
     const turn = messages.at(-1);
     const withoutModel = (error: unknown) => {
@@ -77,14 +84,19 @@ export function createTutor(context: EngineContext & { translator: Translator })
     }
 
     const byRules =
-      turn && hasRules(lang) ? applyRules(turn, request, job, emit).catch(giveWay('LanguageTool', job)) : undefined;
-    const reply = (chat && (await converse(chat, request, userId, job, emit).catch(withoutModel))) ?? '';
+      turn && hasRules(lang)
+        ? applyRules(turn, request, job, emit).catch(giveWay('LanguageTool', job))
+        : undefined;
+    const reply =
+      (chat && (await converse(chat, request, userId, job, emit).catch(withoutModel))) ?? '';
     if (!turn) return { reply, corrections: [] };
 
     // After the reply, which the learner is waiting to read.
     const byModel =
       chat && reply
-        ? await correctWithModel(chat, turn, request, job).catch(giveWay("The model's corrections", job))
+        ? await correctWithModel(chat, turn, request, job).catch(
+            giveWay("The model's corrections", job),
+          )
         : undefined;
     const findings = await byRules;
     if (!findings && !byModel) {
@@ -103,7 +115,8 @@ export function createTutor(context: EngineContext & { translator: Translator })
 
   async function checkRules(): Promise<EngineCheck> {
     const engine = 'LanguageTool (tutor)';
-    if (!hasRules('en')) return { engine, state: 'unavailable', detail: 'run npm run setup, or set LANGUAGETOOL_URL' };
+    if (!hasRules('en'))
+      return { engine, state: 'unavailable', detail: 'run npm run setup, or set LANGUAGETOOL_URL' };
     const findings = await checkSample('en').catch(() => []);
     return { engine, state: findings.some(({ fix }) => fix === 'has') ? 'passed' : 'failed' };
   }
@@ -112,7 +125,10 @@ export function createTutor(context: EngineContext & { translator: Translator })
     respond,
     async abilities() {
       const converses = await model.inReach();
-      return { converses, languages: converses ? LANGUAGES.map(({ code }) => code) : languageTool.languages() };
+      return {
+        converses,
+        languages: converses ? LANGUAGES.map(({ code }) => code) : languageTool.languages(),
+      };
     },
     prepare(lang) {
       if (!hasRules(lang) || preparing.has(lang)) return;

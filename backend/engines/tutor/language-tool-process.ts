@@ -9,7 +9,8 @@ import { LANGUAGE_TOOL_HOME } from './language-tool-home';
 const IDLE_MS = 60 * 60_000;
 const START_MS = 120_000;
 // Without the cache it builds a language's rules anew for every request.
-const PROPERTIES = 'pipelineCaching=true\nmaxPipelinePoolSize=8\npipelineExpireTimeInSeconds=3600\n';
+const PROPERTIES =
+  'pipelineCaching=true\nmaxPipelinePoolSize=8\npipelineExpireTimeInSeconds=3600\n';
 // Its input closes when the backend ends, however that happens, and takes the server with it.
 const UNTIL_INPUT_CLOSES = 'exec 3<&0; (read -r _ <&3; kill -9 $$) >/dev/null & exec java "$@"';
 
@@ -23,7 +24,13 @@ export function createLanguageToolProcess() {
     const config = path.join(folder, 'server.properties');
     await writeFile(config, PROPERTIES);
     const port = await getPort();
-    const java = ['-Xmx2g', '-XX:+UseSerialGC', '-XX:+ExitOnOutOfMemoryError', '-cp', path.join(LANGUAGE_TOOL_HOME, '*')];
+    const java = [
+      '-Xmx2g',
+      '-XX:+UseSerialGC',
+      '-XX:+ExitOnOutOfMemoryError',
+      '-cp',
+      path.join(LANGUAGE_TOOL_HOME, '*'),
+    ];
     const server = ['org.languagetool.server.HTTPServer', '--port', `${port}`, '--config', config];
     const child = spawn('sh', ['-c', UNTIL_INPUT_CLOSES, 'sh', ...java, ...server], {
       // Its log can quote the text checked, so it is read for the first line only.

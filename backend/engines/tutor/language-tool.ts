@@ -10,16 +10,28 @@ import type { MistakeKind } from './notes';
 const CHECK_MS = 120_000;
 
 /** Its codes where they are not ours. Without a country, these languages get no spelling check. */
-const VARIANTS: Record<string, string> = { en: 'en-US', de: 'de-DE', pt: 'pt-BR', ca: 'ca-ES', fil: 'tl' };
+const VARIANTS: Record<string, string> = {
+  en: 'en-US',
+  de: 'de-DE',
+  pt: 'pt-BR',
+  ca: 'ca-ES',
+  fil: 'tl',
+};
 const LANGUAGES =
-  'ar ast be br ca da de el en eo es fa fil fr ga gl it ja km nl pl pt ro ru sk sl sv ta uk zh'.split(' ');
+  'ar ast be br ca da de el en eo es fa fil fr ga gl it ja km nl pl pt ro ru sk sl sv ta uk zh'.split(
+    ' ',
+  );
 
 const matchSchema = z.object({
   message: z.string(),
   offset: z.int(),
   length: z.int(),
   replacements: z.array(z.object({ value: z.string() })),
-  rule: z.object({ id: z.string(), issueType: z.string().default(''), category: z.object({ id: z.string() }) }),
+  rule: z.object({
+    id: z.string(),
+    issueType: z.string().default(''),
+    category: z.object({ id: z.string() }),
+  }),
 });
 type Match = z.infer<typeof matchSchema>;
 
@@ -27,21 +39,25 @@ export interface Finding extends Edit {
   kind: MistakeKind;
 }
 
-const MATTERS_OF_TASTE = /style|register|locale-violation|whitespace|redundan|typography|colloquial|variant|regional/i;
+const MATTERS_OF_TASTE =
+  /style|register|locale-violation|whitespace|redundan|typography|colloquial|variant|regional/i;
 const lettersOf = (text: string) => text.replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 const withoutAccents = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 const wordCount = (text: string) => text.match(/\S+/g)?.length ?? 0;
-const isUnknownWord = ({ rule }: Match) => /MORFOLOGIK|HUNSPELL|SPELLER|SPELLING_RULE/.test(rule.id);
+const isUnknownWord = ({ rule }: Match) =>
+  /MORFOLOGIK|HUNSPELL|SPELLER|SPELLING_RULE/.test(rule.id);
 
 function kindOf(match: Match, original: string, fix: string): MistakeKind {
   const rule = `${match.rule.id} ${match.rule.category.id}`;
   if (original.toLowerCase() === fix.toLowerCase()) return 'capitals';
   if (withoutAccents(original) === withoutAccents(fix)) return 'accent';
-  if (lettersOf(original) === lettersOf(fix) && wordCount(original) === wordCount(fix)) return 'punctuation';
+  if (lettersOf(original) === lettersOf(fix) && wordCount(original) === wordCount(fix))
+    return 'punctuation';
   if (isUnknownWord(match)) return 'spelling';
   if (/VERB|CONJUG|AGR$|_AGR /.test(rule)) return 'verb';
   if (/AGREEMENT|ACCORD|CONCORD/.test(rule)) return 'agreement';
-  if (wordCount(fix) !== wordCount(original)) return wordCount(fix) > wordCount(original) ? 'missing' : 'extra';
+  if (wordCount(fix) !== wordCount(original))
+    return wordCount(fix) > wordCount(original) ? 'missing' : 'extra';
   return /CONFUS/.test(rule) ? 'choice' : 'grammar';
 }
 
@@ -51,11 +67,14 @@ export function findingsOf({ text, spoken }: Turn, matches: Match[]): Finding[] 
     const { offset: start, rule } = match;
     const end = start + match.length;
     const [original, fix] = [text.slice(start, end), match.replacements[0]?.value];
-    if (fix === undefined || MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`)) return [];
+    if (fix === undefined || MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`))
+      return [];
     const kind = kindOf(match, original, fix);
     // An unknown word with a capital, in mid-sentence, is most often a name.
-    const isName = kind === 'spelling' && /^\p{Lu}/u.test(original) && /[\p{L},] $/u.test(text.slice(0, start));
-    const recognisersDoing = spoken && ['capitals', 'punctuation', 'spelling', 'accent'].includes(kind);
+    const isName =
+      kind === 'spelling' && /^\p{Lu}/u.test(original) && /[\p{L},] $/u.test(text.slice(0, start));
+    const recognisersDoing =
+      spoken && ['capitals', 'punctuation', 'spelling', 'accent'].includes(kind);
     return isName || recognisersDoing ? [] : { start, end, fix, kind, note: match.message };
   });
 }
@@ -70,7 +89,10 @@ export function createLanguageTool(givenUrl: string | undefined) {
       signal: AbortSignal.any([signal, AbortSignal.timeout(CHECK_MS)]),
     });
     if (!response.ok) throw new Error(`LanguageTool answered ${response.status}.`);
-    return findingsOf(turn, z.object({ matches: z.array(matchSchema) }).parse(await response.json()).matches);
+    return findingsOf(
+      turn,
+      z.object({ matches: z.array(matchSchema) }).parse(await response.json()).matches,
+    );
   }
 
   return {

@@ -8,7 +8,9 @@ import { correctionPrompt } from './prompts';
 
 const answerSchema = z.object({
   corrected: z.string(),
-  corrections: z.array(z.object({ original: z.string(), fix: z.string(), note: z.string() })).max(6),
+  corrections: z
+    .array(z.object({ original: z.string(), fix: z.string(), note: z.string() }))
+    .max(6),
 });
 const jsonSchema = z.toJSONSchema(answerSchema) as ChatRequest['jsonSchema'];
 
@@ -24,14 +26,18 @@ function placesOf(words: string, text: string): number[] {
 }
 
 /** Keeps only corrections of words that the learner wrote, and that the model's own sentence bears out. */
-export function editsOf(text: string, { corrected, corrections }: z.infer<typeof answerSchema>): Edit[] {
+export function editsOf(
+  text: string,
+  { corrected, corrections }: z.infer<typeof answerSchema>,
+): Edit[] {
   if (corrected.trim() === text.trim()) return [];
   return corrections.flatMap(({ original, fix, note }) => {
     if (!original.trim() || !corrected.includes(fix)) return [];
     const places = placesOf(original, text);
     const inContext = (at: number) =>
       text.slice(Math.max(0, at - 4), at) + fix + text.slice(at + original.length).slice(0, 4);
-    const start = places.length === 1 ? places[0] : places.find((at) => corrected.includes(inContext(at)));
+    const start =
+      places.length === 1 ? places[0] : places.find((at) => corrected.includes(inContext(at)));
     return start === undefined ? [] : { start, end: start + original.length, fix, note };
   });
 }

@@ -19,10 +19,12 @@ export function createNotes(translator: Pick<Translator, 'translateText'>) {
     const key = `${target} ${text}`;
     const translation =
       translated.get(key) ??
-      translator.translateText({ source: 'en', target, text }, backgroundJob(), () => undefined).then(
-        (result) => result.text,
-        () => void translated.delete(key),
-      );
+      translator
+        .translateText({ source: 'en', target, text }, backgroundJob(), () => undefined)
+        .then(
+          (result) => result.text,
+          () => void translated.delete(key),
+        );
     translated.set(key, translation);
     return within(WAIT_MS, translation);
   }

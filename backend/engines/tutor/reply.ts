@@ -16,16 +16,28 @@ export const countWords = (text: string): number =>
   );
 
 /** The whole sentences that fit. A first sentence that does not is cut, and marked so. */
-export function fitReply({ text, finished }: { text: string; finished: boolean }, lang: string, limit: number): string {
+export function fitReply(
+  { text, finished }: { text: string; finished: boolean },
+  lang: string,
+  limit: number,
+): string {
   if (finished && countWords(text) <= limit) return text.trim();
   const sentences = text.split(/(?<=\n)/).flatMap((line) => splitSentences(line, lang));
   const longest = (parts: string[], accept: (start: string) => boolean) =>
     parts
-      .map((_, at) => parts.slice(0, at + 1).join('').trim())
+      .map((_, at) =>
+        parts
+          .slice(0, at + 1)
+          .join('')
+          .trim(),
+      )
       .findLast((start) => accept(start) && countWords(start) <= limit);
   const whole = longest(sentences, (start) => WHOLE_SENTENCE.test(start));
   if (whole) return whole;
-  const words = longest([...segmenter.segment(text)].map(({ segment }) => segment), () => true);
+  const words = longest(
+    [...segmenter.segment(text)].map(({ segment }) => segment),
+    () => true,
+  );
   return words ? `${words}…` : '';
 }
 

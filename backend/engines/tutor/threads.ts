@@ -14,7 +14,10 @@ const same = (a: Turn, b?: Turn) => a.role === b?.role && a.text === b.text;
  * last 30 are read ahead, while the learner reads the reply.
  */
 export function createThreads() {
-  const threads = new Map<string, { turns: Turn[]; read?: Promise<unknown>; expiry: NodeJS.Timeout }>();
+  const threads = new Map<
+    string,
+    { turns: Turn[]; read?: Promise<unknown>; expiry: NodeJS.Timeout }
+  >();
 
   /** The request's messages, after the earlier ones that the model has already read. */
   async function recall(thread: string, window: Turn[]): Promise<Turn[]> {
@@ -23,12 +26,15 @@ export function createThreads() {
     const before = window.slice(0, -1);
     const start = turns.length - before.length;
     const continues =
-      window.length === TUTOR_CONTEXT_MESSAGES && start > 0 && before.every((turn, at) => same(turn, turns[start + at]));
+      window.length === TUTOR_CONTEXT_MESSAGES &&
+      start > 0 &&
+      before.every((turn, at) => same(turn, turns[start + at]));
     return continues ? [...turns.slice(0, start), ...window] : window;
   }
 
   function remember(thread: string, all: Turn[], readAhead: (turns: Turn[]) => Promise<unknown>) {
-    const isFull = all.length >= MAX_TURNS || weightOf(all.map(({ text }) => text).join('')) > MAX_WEIGHT;
+    const isFull =
+      all.length >= MAX_TURNS || weightOf(all.map(({ text }) => text).join('')) > MAX_WEIGHT;
     const turns = isFull ? all.slice(1 - TUTOR_CONTEXT_MESSAGES) : all;
     const read = turns.length < all.length ? readAhead(turns).catch(() => undefined) : undefined;
     clearTimeout(threads.get(thread)?.expiry);

@@ -28,12 +28,15 @@ export interface TutorModel {
 /** A model is fit to tutor if it mends a plain mistake. Rejects if the model does not answer. */
 async function canTutor(chat: Chat): Promise<boolean> {
   const turn = { role: 'user', text: 'Nosotros tiene dos perros.' } as const;
-  const edits = await correctWithModel(chat, turn, { lang: 'es', nativeLang: 'en' }, backgroundJob()).catch(
-    (error: unknown) => {
-      if (error instanceof Failure) throw error;
-      return [];
-    },
-  );
+  const edits = await correctWithModel(
+    chat,
+    turn,
+    { lang: 'es', nativeLang: 'en' },
+    backgroundJob(),
+  ).catch((error: unknown) => {
+    if (error instanceof Failure) throw error;
+    return [];
+  });
   return /tenemos dos/i.test(reviewOf(turn.text, mergeEdits(turn.text, edits)).correctedText ?? '');
 }
 
@@ -77,7 +80,8 @@ function defaultModel({ models }: EngineContext): TutorModel {
       engineIn(dir)
         .chat(request, job, onText)
         .catch(async (error: unknown) => {
-          if (error instanceof Failure && error.code === 'model_unavailable') await models.reportDamage(GEMMA);
+          if (error instanceof Failure && error.code === 'model_unavailable')
+            await models.reportDamage(GEMMA);
           throw error;
         });
 

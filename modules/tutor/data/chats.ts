@@ -19,9 +19,18 @@ export function messagesOf(sessionId: string) {
 export const findSession = (id: string): TutorSession | undefined =>
   useSessions.getState().items.find((session) => session.id === id);
 
-export function createSession(choice: Pick<TutorSession, 'lang' | 'level' | 'topic'>): TutorSession {
+export function createSession(
+  choice: Pick<TutorSession, 'lang' | 'level' | 'topic'>,
+): TutorSession {
   const createdAt = nowIso();
-  const session = { ...choice, id: newId(), createdAt, updatedAt: createdAt, draft: '', preview: '' };
+  const session = {
+    ...choice,
+    id: newId(),
+    createdAt,
+    updatedAt: createdAt,
+    draft: '',
+    preview: '',
+  };
   void useSessions.put(session);
   return session;
 }

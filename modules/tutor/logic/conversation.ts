@@ -14,7 +14,13 @@ import {
   type TutorSession,
 } from '@/schemas/tutor';
 import { useSettings } from '@/state/settings';
-import { findSession, messagesOf, removeAllSessions, removeSession, updateSession } from '../data/chats';
+import {
+  findSession,
+  messagesOf,
+  removeAllSessions,
+  removeSession,
+  updateSession,
+} from '../data/chats';
 import type { Pronunciation } from './pronunciation';
 
 const PREVIEW_CHARS = 80;
@@ -51,9 +57,14 @@ export function setDraft(id: string, text: string): void {
   else updateSession(id, { draft: text });
 }
 
-export const canSend = (draft: string): boolean => draft.trim() !== '' && countChars(draft) <= MAX_TURN_CHARS;
+export const canSend = (draft: string): boolean =>
+  draft.trim() !== '' && countChars(draft) <= MAX_TURN_CHARS;
 
-function newMessage(sessionId: string, role: TutorMessage['role'], after?: TutorMessage): TutorMessage {
+function newMessage(
+  sessionId: string,
+  role: TutorMessage['role'],
+  after?: TutorMessage,
+): TutorMessage {
   // Messages are ordered by time, which must therefore rise even if the clock was set back.
   const time = Math.max(Date.now(), after ? Date.parse(after.createdAt) + 1 : 0);
   return {

@@ -12,7 +12,10 @@ export function ratePronunciation(segments: Heard[]): Pronunciation {
     confidence === null ? words : [{ word: text, confidence }],
   );
   const length = rated.reduce((sum, { word }) => sum + word.length, 0);
-  const total = rated.reduce((sum, { word, confidence }) => sum + word.length * Math.min(1, confidence), 0);
+  const total = rated.reduce(
+    (sum, { word, confidence }) => sum + word.length * Math.min(1, confidence),
+    0,
+  );
   const unclear = segments
     .flatMap(({ words }) => words)
     .filter(({ confidence }) => confidence < UNCLEAR_BELOW)

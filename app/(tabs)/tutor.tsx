@@ -1,0 +1,1 @@
+export { TutorTab as default } from '@/modules/tutor';
