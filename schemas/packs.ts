@@ -38,7 +38,7 @@ export const packFileSchema = z.object({
 export type PackFile = z.infer<typeof packFileSchema>;
 
 export const packManifestSchema = packListingSchema.extend({
-  format: z.literal(PACK_FORMAT),
+  format: z.int(),
   /** Of the models inside; an app refuses a pack that its decoder cannot run. */
   modelFormat: z.int(),
   version: z.string(),

@@ -16,9 +16,7 @@ test.describe('with the app kept by the browser', () => {
 
   test('reopens with no network, and translates on a pack', async ({ page, context }) => {
     await openApp(page, { route: '/packs', settings: { targetLang: 'fr' } });
-    await expect(rowOf(page, 'fr')).toContainText(
-      /\d+ MB · Basic quality · One way: into French only/,
-    );
+    await expect(rowOf(page, 'fr')).toContainText(/\d+ MB · Basic quality\s+Only from English/);
     await downloadFrench(page);
     await expect(rowOf(page, 'en')).toContainText('Ready');
     await page.waitForFunction(() => navigator.serviceWorker.controller);

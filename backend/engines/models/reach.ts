@@ -62,6 +62,7 @@ export class Reach {
     if (remembered && remembered.until > Date.now()) return remembered;
     try {
       await this.hub.probe(model);
+      this.hubIsSlow = false;
       return { version: 1, until: Date.now() + DAY_MS };
     } catch (error) {
       const refused = error instanceof HubRefusal;

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import PQueue from 'p-queue';
 import * as z from 'zod';
 import type { EngineContext } from '@/backend/engines/models';
 import { fingerprintOf, readNote, writeNote } from '@/backend/engines/models/files';
@@ -38,6 +39,8 @@ const noteSchema = z.object({ version: z.literal(1), stamp: z.string(), pack: pa
 
 export function createPacks({ config, translator }: EngineContext & { translator: Translator }) {
   const builds = new Map<string, Promise<Pack>>();
+  // One at a time, since each loads a model that the memory budget must find room for.
+  const assembling = new PQueue({ concurrency: 1 });
 
   async function recipeFor(lang: string): Promise<Recipe> {
     const models =
@@ -83,8 +86,11 @@ export function createPacks({ config, translator }: EngineContext & { translator
     const note = await readNote(noteFile, noteSchema);
     if (note?.stamp === stamp) return note.pack;
 
-    const table = { name: PHRASES_FILE, part: { text: JSON.stringify(await phraseTable(recipe)) } };
-    const pack = await assemblePack(about, [...contents, table]);
+    const assemble = async () => {
+      const text = JSON.stringify(await phraseTable(recipe));
+      return assemblePack(about, [...contents, { name: PHRASES_FILE, part: { text } }]);
+    };
+    const pack = await assembling.add(assemble, { throwOnTimeout: true });
     await writeNote(noteFile, { version: 1, stamp, pack });
     return pack;
   }

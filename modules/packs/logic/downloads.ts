@@ -2,7 +2,7 @@ import { MODEL_FORMAT } from '@/core/decoder/model';
 import { ApiError, request } from '@/lib/api';
 import { pause } from '@/lib/clock';
 import { reportError } from '@/lib/crash-reports';
-import { PACK_PIVOT, packManifestSchema, type PackManifest } from '@/schemas/packs';
+import { PACK_FORMAT, PACK_PIVOT, packManifestSchema, type PackManifest } from '@/schemas/packs';
 import { useActivity, usePacks, type Activity, type PackProblem } from '../data/pack-store';
 import { fetchPiece, isStored, piecesOf } from '../data/pieces';
 import { storage } from '../data/storage';
@@ -21,6 +21,9 @@ let lastInLine: Promise<unknown> = Promise.resolve();
 
 const without = <Value>(record: Record<string, Value>, lang: string) =>
   Object.fromEntries(Object.entries(record).filter(([key]) => key !== lang));
+
+const isRunnable = ({ format, modelFormat }: PackManifest) =>
+  format === PACK_FORMAT && modelFormat === MODEL_FORMAT;
 
 const failingAs = (problem: PackProblem) => (): never => {
   throw new DownloadError(problem);
@@ -46,7 +49,7 @@ async function fetchManifest(
         reply: packManifestSchema,
         signal,
       });
-      if (manifest.modelFormat !== MODEL_FORMAT) throw new DownloadError('appTooOld');
+      if (!isRunnable(manifest)) throw new DownloadError('appTooOld');
       return manifest;
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
@@ -146,7 +149,7 @@ export async function deleteAllPacks(): Promise<void> {
 
 const verifying = new Map<PackManifest, Promise<void>>();
 
-/** A pack whose files have been lost or changed becomes "failed", and Retry fetches only those. */
+/** A pack that is damaged, or too old for this app, becomes "failed"; Retry fetches what differs. */
 export function verifyPack(pack: PackManifest): Promise<void> {
   const check = verifying.get(pack) ?? retireIfDamaged(pack).finally(() => verifying.delete(pack));
   verifying.set(pack, check);
@@ -155,7 +158,7 @@ export function verifyPack(pack: PackManifest): Promise<void> {
 
 async function retireIfDamaged(pack: PackManifest): Promise<void> {
   for (const piece of piecesOf(pack.files)) {
-    if (await isStored(piece)) continue;
+    if (isRunnable(pack) && (await isStored(piece))) continue;
     if (usePacks.getState().ready[pack.lang] !== pack) return;
     if (!running.has(pack.lang)) markUnfinished(pack.lang, pack);
     return usePacks.setState(({ ready }) => ({ ready: without(ready, pack.lang) }));

@@ -11,19 +11,11 @@ import { useT } from '../strings';
 
 type T = ReturnType<typeof useT>;
 
-function describe({ lang, sizeMb, sizeIsEstimate, directions, basic }: PackRow, t: T): string {
-  const [only] = directions.length === 1 ? directions : [];
-  const size = Math.round(sizeMb);
-  return [
-    sizeMb < 1
-      ? t('underOneMegabyte')
-      : t(sizeIsEstimate ? 'aboutMegabytes' : 'megabytes', { size }),
-    basic && t('basic'),
-    only && t(only, { language: languageName(lang) }),
-    directions.length === 0 && t('english'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+function describe({ sizeMb, sizeIsEstimate, directions, basic }: PackRow, t: T): string {
+  if (directions.length === 0) return t('english');
+  const size = t(sizeIsEstimate ? 'aboutMegabytes' : 'megabytes', { size: Math.ceil(sizeMb) });
+  const oneWay = directions.length === 1 ? directions.map((only) => t(only)) : [];
+  return [basic ? `${size} · ${t('basic')}` : size, ...oneWay].join('\n');
 }
 
 function statusOf({ state, activity, usable, updatable }: PackRow, t: T): string | undefined {
