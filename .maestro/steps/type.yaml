@@ -1,0 +1,5 @@
+appId: ${APP_ID}
+---
+- tapOn: { id: translate-input }
+- inputText: ${TEXT}
+- hideKeyboard
