@@ -1,7 +1,7 @@
 import type { Graphs, Tensors } from './runtime';
 
 /** Room is made this many positions at a time: more is wasted on padding, less on moving. */
-const POSITIONS_STEP = 4;
+const POSITIONS_STEP = 8;
 
 /**
  * Every layer's keys and values as `[row, head, position, channel]`. It is written in place, so a

@@ -5,6 +5,7 @@ import { languageTokens, type LanguagePair } from './prompt';
 import type { Graphs, Session, TensorClass } from './runtime';
 import { Scheduler, type Urgency } from './scheduler';
 import { StockBatch } from './stock-batch';
+import { fillT5Gaps } from './t5-spelling';
 import { makeReadable } from './unknown-characters';
 import { Vocabulary } from './vocabulary';
 
@@ -48,7 +49,10 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
       return (await Promise.all(halves)).join(' ');
     }
     const prompt = { source: [...lead, ...text.ids, card.endToken], opening };
-    const translation = text.restore(await scheduler.generate(prompt, urgency));
+    const output = vocabulary.decode(await scheduler.generate(prompt, urgency));
+    const translation = text.restore(
+      card.architecture === 't5' ? fillT5Gaps(output, pair.target) : output,
+    );
     if (!translation) throw new DecoderError('empty');
     return translation;
   }
@@ -60,7 +64,7 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
   return { translate, release };
 }
 
-export async function openGraphs({ Tensor, readText, openSession }: ModelSource): Promise<Graphs> {
+async function openGraphs({ Tensor, readText, openSession }: ModelSource): Promise<Graphs> {
   const card = modelCardSchema.parse(JSON.parse(await readText('model.json')));
   const encoder = await openSession('encoder.onnx');
   try {

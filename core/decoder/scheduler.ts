@@ -14,13 +14,14 @@ export interface Prompt {
 }
 
 interface Task extends Row, Prompt, Urgency {
-  arrival: number;
+  /** The step at which it is due to start. */
+  turn: number;
   settled: boolean;
   resolve(tokens: number[]): void;
   reject(error: unknown): void;
 }
 
-const MAX_ROWS = 48;
+const MAX_ROWS = 32;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
 
@@ -29,7 +30,7 @@ const outputCap = (task: Task) => Math.min(3 * task.source.length + 12, MAX_POSI
 
 const byTurn = (a: Task, b: Task) =>
   Number(b.pro ?? false) - Number(a.pro ?? false) ||
-  a.arrival - b.arrival ||
+  a.turn - b.turn ||
   a.source.length - b.source.length;
 
 function fail(task: Task, error: unknown): void {
@@ -41,8 +42,12 @@ function fail(task: Task, error: unknown): void {
 export class Scheduler {
   private waiting: Task[] = [];
   private steps = 0;
+  /** How many sentences each caller has sent since the last step. */
+  private readonly arrivals = new Map<Urgency['signal'], number>();
   private running: Promise<void> | undefined;
   private closed = false;
+  /** Fresh memory is slow to touch, so the last batch's caches are reused until collected. */
+  private idleBatch: WeakRef<Batch<Task>> | undefined;
 
   constructor(
     private readonly card: ModelCard,
@@ -51,8 +56,12 @@ export class Scheduler {
 
   /** The tokens written after the opening, without the end token. */
   generate(prompt: Prompt, { signal, pro }: Urgency): Promise<number[]> {
+    // A long text is due a batch at a time, so that a later caller's sentence need not wait for it.
+    const earlier = this.arrivals.get(signal) ?? 0;
+    this.arrivals.set(signal, earlier + 1);
+    const turn = this.steps + earlier - (earlier % MAX_ROWS);
     return new Promise((resolve, reject) => {
-      const progress = { written: [this.card.startToken], arrival: this.steps, settled: false };
+      const progress = { written: [this.card.startToken], turn, settled: false };
       this.waiting.push({ ...prompt, ...progress, signal, pro, resolve, reject });
       // Not at once, so that a caller's other sentences are in the first batch too.
       this.running ??= Promise.resolve().then(() => this.drain());
@@ -66,7 +75,7 @@ export class Scheduler {
   }
 
   private async drain(): Promise<void> {
-    let batch = this.createBatch<Task>();
+    let batch = this.idleBatch?.deref() ?? this.createBatch<Task>();
     while (this.waiting.length > 0 || batch.rows.length > 0) {
       try {
         await this.advance(batch);
@@ -75,6 +84,7 @@ export class Scheduler {
         batch = this.createBatch();
       }
     }
+    this.idleBatch = new WeakRef(batch);
     this.running = undefined;
   }
 
@@ -86,6 +96,7 @@ export class Scheduler {
     this.waiting = this.waiting.filter((task) => !task.settled);
     batch.retire((task) => task.settled);
     this.steps++;
+    this.arrivals.clear();
 
     const admitted = batch.joinable || batch.rows.length === 0 ? this.admit(batch.rows) : [];
     if (admitted.length > 0) await batch.add(admitted);

@@ -1,4 +1,4 @@
-import { UNKNOWN, type Vocabulary } from './vocabulary';
+import { GAP, type Vocabulary } from './vocabulary';
 
 const PLAIN_FORMS: Record<string, string> = {
   ...{ '‘': "'", '’': "'", '“': '"', '”': '"', '„': '"', '«': '"', '»': '"', '–': '-', '—': '-' },
@@ -10,8 +10,8 @@ export interface ReadableText {
   ids: number[];
   /** Whether any letter or digit is left for the model to read. */
   legible: boolean;
-  /** The model's output as text, with what it could not read put back. */
-  restore(output: number[]): string;
+  /** Puts what the model could not read back into its output. */
+  restore(output: string): string;
 }
 
 /**
@@ -19,33 +19,31 @@ export interface ReadableText {
  * letters are shown to it bare ("Muñoz" as "Munoz"), and the rest is carried around it.
  */
 export function makeReadable(sentence: string, vocabulary: Vocabulary): ReadableText {
-  const isKnown = (text: string) => vocabulary.knows(text);
+  const isKnown = (text: string) => !vocabulary.encode(text).includes(vocabulary.unknownId);
   const spellings = new Map<string, string>();
-  const carried: string[] = [];
-  let text = sentence;
-  if (!isKnown(sentence)) {
+  let carried: string[] = [];
+  let ids = vocabulary.encode(sentence);
+  if (ids.includes(vocabulary.unknownId)) {
     const plain = (character: string) => {
       if (isKnown(character)) return character;
       const bare = PLAIN_FORMS[character] ?? character.normalize('NFD').replace(/\p{M}/gu, '');
       return bare && isKnown(bare) ? bare : character;
     };
-    text = sentence.normalize('NFC').replace(/[\p{L}\p{M}]+|\p{P}/gu, (word) => {
-      const shown = [...word].map(plain).join('');
-      if (shown !== word) spellings.set(shown, word);
-      return shown;
+    const shown = sentence.normalize('NFC').replace(/[\p{L}\p{M}]+|\p{P}/gu, (word) => {
+      const bare = [...word].map(plain).join('');
+      if (bare !== word) spellings.set(bare, word);
+      return bare;
     });
-    const marked = [...text].map((character) => (isKnown(character) ? ' ' : character));
-    carried.push(...marked.join('').split(' ').filter(Boolean));
+    ids = vocabulary.encode(shown);
+    const unknown = [...shown].map((character) => (isKnown(character) ? ' ' : character));
+    carried = unknown.join('').split(' ').filter(Boolean);
   }
-  const pieces = vocabulary.split(text);
   return {
-    ids: vocabulary.encode(text),
-    legible: pieces.some(
-      (piece) => piece !== UNKNOWN && isKnown(piece) && /[\p{L}\p{N}]/u.test(piece),
-    ),
+    ids,
+    legible: /[\p{L}\p{N}]/u.test(vocabulary.decode(ids)),
     restore(output) {
       const left = [...carried];
-      const written = vocabulary.decode(output, () => left.shift() ?? '');
+      const written = output.replaceAll(GAP, () => left.shift() ?? '').trim();
       const respelled = written.replace(WORD, (word) => spellings.get(word) ?? word);
       return respelled && [respelled, ...left].join(' ');
     },

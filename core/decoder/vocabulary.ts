@@ -1,7 +1,9 @@
 import 'unicode-segmenter/intl-polyfill';
 import { Tokenizer } from '@huggingface/tokenizers';
 
-export const UNKNOWN = '<unk>';
+const UNKNOWN = '<unk>';
+/** Stands in decoded text where the model wrote its unknown token. */
+export const GAP = '\uFFFD';
 const WORD_START = '▁';
 /** Pieces that steer a model: `</s>`, `<extra_id_0>`, `>>spa<<`, `__es__`. */
 const CONTROL = /^(<\/?\w+>|>>\w+<<|__[a-z]{2,3}__)$/;
@@ -12,6 +14,7 @@ interface TokenizerFile {
 
 /** Text to a model's pieces and back. Nothing that a user types becomes a control token. */
 export class Vocabulary {
+  readonly unknownId: number;
   private readonly tokenizer: Tokenizer;
   /** Such a model matches any piece of its vocabulary in the text, control tokens too. */
   private readonly unigram: boolean;
@@ -24,36 +27,25 @@ export class Vocabulary {
       file.model.unk_id = file.model.vocab.findIndex(([piece]) => piece === UNKNOWN);
     }
     this.tokenizer = new Tokenizer(file, {});
+    this.unknownId = this.idOf(UNKNOWN)!;
   }
 
   idOf(piece: string): number | undefined {
     return this.tokenizer.token_to_id(piece);
   }
 
-  /** Characters that the model does not know come back as pieces with no id. */
-  split(text: string): string[] {
+  encode(text: string): number[] {
     const { normalizer, pre_tokenizer, model } = this.tokenizer;
     const normalized = normalizer ? normalizer(text) : text;
-    return model!(pre_tokenizer ? pre_tokenizer(normalized) : [normalized]).flatMap((piece) =>
-      this.unigram && CONTROL.test(piece) ? [...piece] : [piece],
-    );
+    return model!(pre_tokenizer ? pre_tokenizer(normalized) : [normalized])
+      .flatMap((piece) => (this.unigram && CONTROL.test(piece) ? [...piece] : [piece]))
+      .map((piece) => this.idOf(piece) ?? this.unknownId);
   }
 
-  knows(character: string): boolean {
-    return this.split(character).every(
-      (piece) => piece !== UNKNOWN && this.idOf(piece) !== undefined,
-    );
-  }
-
-  encode(text: string): number[] {
-    return this.split(text).map((piece) => this.idOf(piece) ?? this.idOf(UNKNOWN)!);
-  }
-
-  /** `unknown` gives the text for each unknown token in turn. */
-  decode(ids: number[], unknown: () => string): string {
+  decode(ids: number[]): string {
     const pieces = ids.map((id) => {
       const piece = this.tokenizer.id_to_token(id) ?? '';
-      if (piece === UNKNOWN) return unknown();
+      if (piece === UNKNOWN) return GAP;
       return CONTROL.test(piece) ? '' : piece;
     });
     return pieces.join('').split(WORD_START).filter(Boolean).join(' ');

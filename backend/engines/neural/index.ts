@@ -1,4 +1,5 @@
 import { EngineProcess } from '@/backend/engines/engine-process';
+import { busy, translationFailed } from '@/backend/engines/failures';
 import { backgroundJob, type Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
@@ -33,7 +34,7 @@ const loadedIds = new Set<number>();
 let nextId = 0;
 
 /** Work taken on, in characters for a pair model: a few seconds' worth on two cores. */
-const MAX_BACKLOG = 40_000;
+const MAX_BACKLOG = 25_000;
 const COST_PER_CHARACTER = { t5: 1, marian: 1, m2m100: 8 };
 const backlog = { pro: 0, free: 0 };
 
@@ -55,8 +56,7 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
       );
       return opened;
     } catch (error) {
-      if (!mayRebuild || !(error instanceof Failure) || error.code !== 'model_unavailable')
-        throw error;
+      if (!mayRebuild || !isUnloadable(error)) throw error;
       log.info(`The model in ${model.dir} did not load. Preparing it again.`);
       unload();
       await discardBuild(model);
@@ -102,8 +102,14 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
       await host.call({ kind: 'translate', ...opened, sentences }, job, ({ index, text }) => {
         if (text !== undefined) waiting[index]?.resolve(text);
         else
-          waiting[index]?.reject(job.signal.reason ?? (opened.id === id ? untranslated() : busy()));
+          waiting[index]?.reject(
+            job.signal.reason ?? (opened.id === id ? translationFailed() : busy()),
+          );
       });
+    } catch (error) {
+      // A restarted process may find the files damaged. The next call then prepares them again.
+      if (isUnloadable(error)) stop();
+      throw error;
     } finally {
       backlog[tier] -= cost;
     }
@@ -136,7 +142,5 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
   };
 }
 
-const untranslated = () =>
-  new Failure('translation_failed', 'This text could not be translated. Try rewording it.');
-const busy = () =>
-  new Failure('busy', 'The server is busy. Try again in a moment.', { retryAfterSeconds: 2 });
+const isUnloadable = (error: unknown) =>
+  error instanceof Failure && error.code === 'model_unavailable';

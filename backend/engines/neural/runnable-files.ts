@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { EngineProcess } from '@/backend/engines/engine-process';
 import { backgroundJob } from '@/backend/engines/job';
@@ -15,12 +16,12 @@ const pending = new Map<string, Promise<RunnableFiles>>();
 
 async function findOrBuild({ dir, architecture }: NeuralModel): Promise<RunnableFiles> {
   const folder = await cacheFolder({ dir, architecture });
-  try {
-    return await filesIn(folder, dir);
-  } catch {
-    await builder.call({ dir, architecture }, backgroundJob());
-    return filesIn(folder, dir);
+  if (existsSync(folder)) {
+    const files = await filesIn(folder, dir).catch(() => discardBuild({ dir, architecture }));
+    if (files) return files;
   }
+  await builder.call({ dir, architecture }, backgroundJob());
+  return filesIn(folder, dir);
 }
 
 /** The path of each file that `loadDecoder` needs, built on first need. */
