@@ -8,6 +8,7 @@ const APP_ID = process.env.APP_ID ?? 'com.translatoraitutor.app';
 const APP_GROUP = `group.${APP_ID}`;
 const BRAND = '#5A67D8';
 const release = process.env.APP_VARIANT === 'release';
+const { APP_STORE_WEEKLY_PRODUCT: weekly, APP_STORE_ANNUAL_PRODUCT: annual } = process.env;
 
 const PERMISSION_TEXTS = {
   cameraPermission:
@@ -143,7 +144,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
         },
       ],
       ...(crashReports ? FIREBASE_PLUGINS : []),
-      '@bacons/apple-targets',
+      // Exporting scripts does not need it, and it would warn of a missing Apple team each time.
+      ...(process.argv.includes('export') ? [] : ['@bacons/apple-targets']),
       './plugins/with-android-keyboard.ts',
       './plugins/with-android-storage.ts',
       ['./plugins/with-onnxruntime.ts', { series: onnxSeries }],
@@ -152,6 +154,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       /** For phones. The browser build talks to its own origin. */
       backendUrl: backendUrl(),
       sandboxStore: !release,
+      appStoreProducts: { ...(weekly && { weekly }), ...(annual && { annual }) },
       appGroup: APP_GROUP,
       crashReports,
     },
