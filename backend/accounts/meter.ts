@@ -7,7 +7,7 @@ import { FREE_DAILY_TRANSLATIONS } from '@/schemas/limits';
 import type { Ledgers } from './ledgers';
 import type { Caller, Meter } from './types';
 
-const WAIT_FOR_HOLDS_MS = 4_000;
+const RENEW_MS = rules.HOLD_MS / 3;
 const LOOK_AGAIN_MS = 250;
 
 const randomId = () => randomBytes(9).toString('base64url');
@@ -44,17 +44,18 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
     ledgers.change(caller.userId, change).catch((error) => log.fault('Counting', error));
 
   async function reserve(caller: Caller, call: rules.Call, signal: AbortSignal) {
-    const giveUpAt = performance.now() + WAIT_FOR_HOLDS_MS;
+    let waitingFor: number | undefined;
     for (;;) {
-      let reservation = { outcome: 'wait' } as rules.Reservation;
+      let reservation = { outcome: 'limit' } as rules.Reservation;
       const ledger = await ledgers.change(caller.userId, (stored) => {
         reservation = rules.reserve(stored, call, momentOf(caller));
         return reservation.outcome === 'reserved' ? reservation.ledger : stored;
       });
       if (reservation.outcome === 'reserved') return reservation;
-      if (reservation.outcome === 'limit' || performance.now() > giveUpAt) {
-        throw dailyLimit(caller, ledger);
-      }
+      if (reservation.outcome === 'limit') throw dailyLimit(caller, ledger);
+      // A hold that is renewed belongs to work that is going on. One that is not will lapse.
+      waitingFor ??= reservation.firstLapseAt;
+      if (reservation.firstLapseAt >= waitingFor + RENEW_MS) throw dailyLimit(caller, ledger);
       await sleep(LOOK_AGAIN_MS, undefined, { signal });
     }
   }
@@ -71,7 +72,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
       const release = () =>
         tryChange(caller, (now) => rules.release(now, charge, call.id, Date.now()));
       const renew = () => tryChange(caller, (now) => rules.renew(now, charge, call.id, Date.now()));
-      const renewing = setInterval(() => void renew(), rules.HOLD_MS / 3);
+      const renewing = setInterval(() => void renew(), RENEW_MS);
       try {
         const result = await work();
         signal.throwIfAborted();

@@ -1,7 +1,4 @@
-import { DAY_MS } from '@/core/usage';
 import type { Entitlement } from '@/schemas/entitlement';
-
-export const KEYBOARD_TRUST_MS = 7 * DAY_MS;
 
 /** What the phone knows of the real time, given that its own clock can be set to anything. */
 export interface TrustedClock {
@@ -27,14 +24,10 @@ export const syncClock = (serverTime: string, phoneNow: number): TrustedClock =>
   latest: Date.parse(serverTime),
 });
 
-type Cached = Pick<Entitlement, 'isPro' | 'expiresAt' | 'checkedAt'>;
+type Cached = Pick<Entitlement, 'isPro' | 'expiresAt'>;
 
 /** Until when the app may treat its cached entitlement as Pro; 0 if it is not. */
 export const proUntil = (cached: Cached | null): number =>
   cached?.isPro && cached.expiresAt ? Date.parse(cached.expiresAt) : 0;
 
 export const isProAt = (cached: Cached | null, now: number): boolean => now < proUntil(cached);
-
-/** Until when the keyboard may trust its copy without asking the backend. */
-export const keyboardProUntil = (cached: Cached | null): number =>
-  cached ? Math.min(proUntil(cached), Date.parse(cached.checkedAt) + KEYBOARD_TRUST_MS) : 0;

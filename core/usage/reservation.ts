@@ -12,7 +12,7 @@ import {
 } from './ledger';
 
 /** A running call renews its hold, so one that a killed backend left behind lapses this soon. */
-export const HOLD_MS = 15_000;
+export const HOLD_MS = 10_000;
 
 export interface Call {
   id: string;
@@ -25,7 +25,7 @@ export type Reservation =
   /** `charge.counted` says that the call is already paid for; if not, settle or release it. */
   | { outcome: 'reserved'; ledger: Ledger; charge: Charge }
   /** The last translations of the day are held by running calls, which may yet fail. */
-  | { outcome: 'wait' }
+  | { outcome: 'wait'; firstLapseAt: number }
   | { outcome: 'limit' };
 
 const withCharge = (ledger: Ledger, charge: Charge): Ledger => ({
@@ -58,7 +58,10 @@ export function reserve(stored: Ledger, call: Call, moment: Moment): Reservation
   if (countToday(ledger, moment) >= FREE_DAILY_TRANSLATIONS) return { outcome: 'limit' };
   const day = today(ledger, moment);
   const taken = ledger.charges.filter((charge) => charge.day === day);
-  if (taken.length >= FREE_DAILY_TRANSLATIONS) return { outcome: 'wait' };
+  if (taken.length >= FREE_DAILY_TRANSLATIONS) {
+    const lapses = taken.flatMap(({ holds }) => Object.values(holds));
+    return { outcome: 'wait', firstLapseAt: Math.min(...lapses) };
+  }
   return reserved({
     operation: call.operation,
     key: call.id,
