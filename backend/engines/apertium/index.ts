@@ -1,9 +1,11 @@
 import PQueue from 'p-queue';
+import { busy } from '@/backend/engines/failures';
 import type { Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
 import { chainsOf, installedModes, type Mode } from './modes';
 import { startPipeline, type Pipeline } from './pipeline';
+import { polishSpanish } from './senses';
 
 /** Enough to keep every stage of a pipeline busy, and few enough for Pro to overtake. */
 const IN_FLIGHT = 16;
@@ -23,7 +25,7 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
   let stops = 0;
 
   function pipelineFor(mode: Mode) {
-    const pipeline = running.get(mode) ?? startPipeline(mode.file, () => running.delete(mode));
+    const pipeline = running.get(mode) ?? startPipeline(mode, () => running.delete(mode));
     running.set(mode, pipeline);
     return pipeline;
   }
@@ -31,15 +33,11 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
   async function translate(sentence: string, { source, target }: Pair, job: Job) {
     const chain = chains.find((one) => one.source === source && one.target === target);
     if (!chain) throw new Failure('unsupported_language', 'This pair is not installed.');
-    if (queue.size >= MAX_WAITING) {
-      throw new Failure('busy', 'The server is busy. Try again in a moment.', {
-        retryAfterSeconds: 2,
-      });
-    }
+    if (queue.size >= MAX_WAITING) throw busy();
     const stopsBefore = stops;
     async function step(mode: Mode, text: string) {
       job.signal.throwIfAborted();
-      if (stops !== stopsBefore) throw new Failure('busy', 'The translator stopped. Try again.');
+      if (stops !== stopsBefore) throw busy();
       return pipelineFor(mode).translate(text);
     }
     async function work() {
@@ -47,7 +45,7 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
       // A pipeline that was killed while idle is found out only by the next sentence.
       for (const mode of chain?.modes ?? [])
         text = await step(mode, text).catch(() => step(mode, text));
-      return text;
+      return target === 'es' ? polishSpanish(text) : text;
     }
     return queue.add(work, { priority: job.pro ? 1 : 0, throwOnTimeout: true });
   }

@@ -1,12 +1,18 @@
 import { spawn } from 'node:child_process';
 import { Failure } from '@/backend/failure';
+import type { Mode } from './modes';
+import { senseScript } from './senses';
 import { fromStream, toStream } from './stream-format';
 
 const SILENCE_MS = 20_000;
 
 // Apertium cannot read the socket that Node gives a child, so `cat` turns it into a real pipe.
 // The mode's $1 is the generator's flag: -n leaves unknown words unmarked.
-const SCRIPT = 'cat | bash -c "$(apertium-wblank-mode -z "$0")" apertium -n';
+// Our choice of senses, its $3, follows the pair's own rules for choosing by context.
+const SCRIPT = String.raw`
+  stages=$(apertium-wblank-mode -z "$0")
+  [ -z "$1" ] || stages=$(sed -E 's/lrx-proc[^|]*\|/& sed -zuE "$3" |/' <<<"$stages")
+  cat | bash -c "$stages" apertium -n '' "$1"`;
 
 interface Waiter {
   resolve(text: string): void;
@@ -14,8 +20,8 @@ interface Waiter {
 }
 
 /** One direction's chain of programs, kept running. Replies come in order, each ended by NUL. */
-export function startPipeline(modeFile: string, onEnd: () => void) {
-  const child = spawn('bash', ['-c', SCRIPT, modeFile], {
+export function startPipeline({ file, source, target }: Mode, onEnd: () => void) {
+  const child = spawn('bash', ['-c', SCRIPT, file, senseScript(source, target)], {
     stdio: ['pipe', 'pipe', 'ignore'],
     env: { ...process.env, LC_ALL: 'C.UTF-8' },
     // A group of its own, so that all its stages can be ended together.

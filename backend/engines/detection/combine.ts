@@ -10,11 +10,11 @@ export interface Prior {
 }
 
 /** Log-odds for each kind of evidence; docs/text.md says how they were fitted. */
-export const WEIGHTS = {
-  fastText: 0.8,
+const WEIGHTS = {
+  fastText: 0.6,
   fastTextFloor: 0.002,
-  eld: 0.02,
-  unknownToEld: 2,
+  eld: 0.044,
+  unknownToEld: 2.6,
   everydayWord: 0.7,
   everydayShare: 3,
   hint: 1.5,
