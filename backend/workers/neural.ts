@@ -12,13 +12,16 @@ interface LoadedModel {
   memoryBytes: number;
 }
 
+/** The runtime repacks the weights as it loads; a full batch's caches come on top. */
+const CACHE_BYTES = 60e6;
+
 const models = new Map<number, Promise<LoadedModel>>();
 
 async function load(files: RunnableFiles): Promise<LoadedModel> {
   try {
     const decoder = await loadDecoder(onNodeRuntime(files));
     const fileBytes = Object.values(files).reduce((sum, file) => sum + statSync(file).size, 0);
-    return { decoder, memoryBytes: 2.5 * fileBytes };
+    return { decoder, memoryBytes: 1.5 * fileBytes + CACHE_BYTES };
   } catch {
     throw new Failure('model_unavailable', 'The translation model could not be loaded.');
   }

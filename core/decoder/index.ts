@@ -28,6 +28,9 @@ export interface Decoder {
 /** The models learned from single sentences, and drop words from anything much longer. */
 const MAX_SOURCE_TOKENS = 160;
 
+/** No honest translation is this long. The longest stays within the models' positions. */
+const outputCap = (sourceTokens: number) => 3 * sourceTokens + 16;
+
 export async function loadDecoder(source: ModelSource): Promise<Decoder> {
   const vocabulary = new Vocabulary(await source.readText('tokenizer.json'));
   const graphs = await openGraphs(source);
@@ -48,7 +51,11 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
       const halves = halve(sentence).map((half) => translate(half, pair, urgency));
       return (await Promise.all(halves)).join(' ');
     }
-    const prompt = { source: [...lead, ...text.ids, card.endToken], opening };
+    const prompt = {
+      source: [...lead, ...text.ids, card.endToken],
+      opening,
+      cap: outputCap(text.ids.length),
+    };
     const output = vocabulary.decode(await scheduler.generate(prompt, urgency));
     const translation = text.restore(
       card.architecture === 't5' ? fillT5Gaps(output, pair.target) : output,

@@ -1,5 +1,5 @@
 import { DecoderError } from './errors';
-import { MAX_POSITIONS, type ModelCard } from './model';
+import type { ModelCard } from './model';
 import { longest, type Batch, type Row } from './runtime';
 
 export interface Urgency {
@@ -11,6 +11,8 @@ export interface Prompt {
   source: number[];
   /** Tokens that the output must begin with. */
   opening: number[];
+  /** An output that reaches this many tokens has run away. */
+  cap: number;
 }
 
 interface Task extends Row, Prompt, Urgency {
@@ -24,9 +26,6 @@ interface Task extends Row, Prompt, Urgency {
 const MAX_ROWS = 32;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
-
-/** No honest translation is this much longer than its source. */
-const outputCap = (task: Task) => Math.min(3 * task.source.length + 12, MAX_POSITIONS);
 
 const byTurn = (a: Task, b: Task) =>
   Number(b.pro ?? false) - Number(a.pro ?? false) ||
@@ -121,7 +120,7 @@ export class Scheduler {
     if (token === this.card.endToken) {
       task.settled = true;
       task.resolve(task.written.slice(1 + task.opening.length));
-    } else if (task.written.push(token) >= outputCap(task)) {
+    } else if (task.written.push(token) >= task.cap) {
       fail(task, new DecoderError('runaway'));
     }
   }

@@ -23,7 +23,10 @@ function copier(onStep: (rows: any[]) => void = () => undefined) {
     },
   }));
   const send = (token: number, length: number, urgency = {}) =>
-    scheduler.generate({ source: [...Array(length).fill(token), END], opening: [] }, urgency);
+    scheduler.generate(
+      { source: [...Array(length).fill(token), END], opening: [], cap: 500 },
+      urgency,
+    );
   return { scheduler, send, started };
 }
 
