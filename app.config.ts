@@ -8,7 +8,8 @@ const APP_ID = process.env.APP_ID ?? 'com.translatoraitutor.app';
 const APP_GROUP = `group.${APP_ID}`;
 const BRAND = '#5A67D8';
 const release = process.env.APP_VARIANT === 'release';
-const { APP_STORE_WEEKLY_PRODUCT: weekly, APP_STORE_ANNUAL_PRODUCT: annual } = process.env;
+const weekly = process.env.APP_STORE_WEEKLY_PRODUCT;
+const annual = process.env.APP_STORE_ANNUAL_PRODUCT;
 
 const PERMISSION_TEXTS = {
   cameraPermission:
@@ -92,6 +93,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       appleTeamId: process.env.APPLE_TEAM_ID,
       googleServicesFile: firebaseIos,
       config: { usesNonExemptEncryption: false },
+      usesAppleSignIn: true,
       entitlements: { 'com.apple.security.application-groups': [APP_GROUP] },
       infoPlist: {
         NSAppTransportSecurity: {

@@ -81,6 +81,10 @@ describe('a release build', () => {
     for (const [, text] of texts) assert.match(text, /translat/);
   });
 
+  test('may offer Sign in with Apple', () => {
+    assert.match(project.read(`${APP}/TranslatorAITutor.entitlements`), /applesignin/);
+  });
+
   test('declares no tracking, and its reasons for the APIs that need one', () => {
     const privacy = plist.parse(project.read(`${APP}/PrivacyInfo.xcprivacy`));
     assert.equal(privacy.NSPrivacyTracking, false);
@@ -98,9 +102,8 @@ describe('a release build', () => {
     const group = 'group.org.example.translator';
     assert.equal((await project.config()).extra.appGroup, group);
     for (const file of [`${APP}/TranslatorAITutor`, 'ios/.targets/TranslatingKeyboard/generated']) {
-      assert.deepEqual(plist.parse(project.read(`${file}.entitlements`)), {
-        'com.apple.security.application-groups': [group],
-      });
+      const entitlements = plist.parse(project.read(`${file}.entitlements`));
+      assert.deepEqual(entitlements['com.apple.security.application-groups'], [group]);
     }
     const { NSExtension } = plist.parse(project.read('targets/keyboard/Info.plist'));
     assert.equal(NSExtension.NSExtensionAttributes.RequestsOpenAccess, true);
