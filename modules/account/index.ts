@@ -1,2 +1,4 @@
-export const AccountRows = () => null;
-export const SignInForm = (_props: { onDone: () => void }) => null;
+export { startAccount } from './logic/account';
+export { AccountRows } from './ui/AccountRows';
+export { SignInForm } from './ui/SignInForm';
+export { SignInScreen } from './ui/SignInScreen';
