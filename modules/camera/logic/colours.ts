@@ -1,4 +1,4 @@
-import { fromFrame, median, type Box, type Size } from './geometry';
+import { clamp, fromFrame, median, sum, type Box, type Size } from './geometry';
 
 export type Rgb = [number, number, number];
 
@@ -24,8 +24,8 @@ const WHITE: Rgb = [255, 255, 255];
 export function colourReader({ data, width, height }: Pixels, photo: Size): ColourAt {
   const scale = width / photo.width;
   return (x, y) => {
-    const column = Math.min(width - 1, Math.max(0, Math.floor(x * scale)));
-    const row = Math.min(height - 1, Math.max(0, Math.floor(y * scale)));
+    const column = clamp(Math.floor(x * scale), 0, width - 1);
+    const row = clamp(Math.floor(y * scale), 0, height - 1);
     const at = 4 * (row * width + column);
     return [data[at] ?? 0, data[at + 1] ?? 0, data[at + 2] ?? 0];
   };
@@ -92,34 +92,38 @@ function sample(lines: Box[], heights: number[], colourAt: ColourAt): [Rgb[], Rg
   return [stretch(-1 / 2), stretch(-1 / 6), stretch(1 / 6)];
 }
 
-/** The ground is what runs along the lines' edges, and the ink what differs most from it inside. */
-export function paintFor(lines: Box[], colourAt: ColourAt): Paint & { surface: Rgb } {
-  const edges = sample(lines, [-0.56, -0.47, 0.47, 0.56], colourAt);
-  const inside = sample(lines, [-0.2, -0.07, 0.07, 0.2], colourAt).flat();
-  const rough = typical(edges.flat());
-  const strongest = inside
-    .map((colour) => ({ colour, distance: difference(colour, rough) }))
+/** The `share` of the colours that differ most from another. */
+const furthestFrom = (other: Rgb, colours: Rgb[], share: number) =>
+  colours
+    .map((colour) => ({ colour, distance: difference(colour, other) }))
     .sort((a, b) => b.distance - a.distance)
-    .slice(0, Math.ceil(inside.length / 8));
-  const blurredInk = typical(strongest.map(({ colour }) => colour));
+    .slice(0, Math.ceil(share * colours.length))
+    .map(({ colour }) => colour);
 
-  // Thin strokes blur into their ground: the true ground and ink both lie further apart.
-  const clean = (colours: Rgb[]) =>
-    typical(
-      colours
-        .map((colour) => ({ colour, distance: difference(colour, blurredInk) }))
-        .sort((a, b) => b.distance - a.distance)
-        .slice(0, Math.ceil(0.7 * colours.length))
-        .map(({ colour }) => colour),
-    );
-  const ground = clean(edges.flat());
+export interface Print {
+  paint: Paint;
+  /** The ground as photographed, before any change for contrast. */
+  surface: Rgb;
+  /** How much ink the lines carry, which tells bold from light. */
+  inkiness: number;
+}
+
+/** The ground is what runs along the lines' edges, and the ink what differs most from it inside. */
+export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
+  const edges = sample(lines, [-0.58, -0.47, 0.47, 0.58], colourAt);
+  const inside = sample(lines, [-0.2, -0.07, 0.07, 0.2], colourAt).flat();
+  const blurredInk = typical(furthestFrom(typical(edges.flat()), inside, 1 / 8));
+
+  // Thin strokes and rules blur into their ground: the true ground and ink lie further apart.
+  const surface = typical(furthestFrom(blurredInk, edges.flat(), 0.5));
   const local = (colours: Rgb[]) => {
-    const colour = clean(colours);
-    return difference(colour, ground) < 90 ? colour : ground;
+    const colour = typical(furthestFrom(blurredInk, colours, 0.5));
+    return difference(colour, surface) < 70 ? colour : surface;
   };
-  const ink = eachChannel((channel) =>
-    Math.min(255, Math.max(0, mix(ground, blurredInk, 1.2)[channel])),
-  );
-  const grounds: Paint['grounds'] = [local(edges[0]), local(edges[1]), local(edges[2])];
-  return { ...readable({ grounds, ink }), surface: ground };
+  const ink = eachChannel((channel) => clamp(mix(surface, blurredInk, 1.3)[channel], 0, 255));
+  return {
+    paint: readable({ grounds: [local(edges[0]), local(edges[1]), local(edges[2])], ink }),
+    surface,
+    inkiness: sum(inside.map((colour) => difference(colour, surface))) / inside.length,
+  };
 }

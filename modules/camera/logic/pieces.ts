@@ -84,7 +84,9 @@ function splitPrices(piece: Piece, inPriceList: boolean): Piece[] {
       (scale * printedWidth(piece.text.slice(0, offset)) +
         (slack * gapsBefore) / (spans.length - 1) -
         box.width / 2);
-    const edges = [place(start, index), place(end, gaps)];
+    // The place is an estimate, and a sliver of print left showing is better than a price clipped.
+    const doubt = kind === 'price' && index > 0 ? direction * 0.2 * box.height : 0;
+    const edges = [place(start, index) - doubt, place(end, gaps)];
     const bounds = { ...ownBounds(box), left: Math.min(...edges), right: Math.max(...edges) };
     return { ...piece, text, kind, box: boxAt(box, bounds) };
   });

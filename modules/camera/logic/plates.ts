@@ -21,10 +21,12 @@ const SHRINK_IN_COVER = 0.8;
 const SHRINK_ON_GROUND = 0.42;
 const SHRINK_IN_ROOM = 0.15;
 
-export const smallestType = ({ fontSize }: Slot, photo: Size) =>
-  Math.min(
-    fontSize * SHRINK_ON_GROUND,
-    Math.max(fontSize * SHRINK_IN_ROOM, SMALLEST_TYPE * Math.max(photo.width, photo.height)),
+/** Fine print may go below the photo's smallest type, and a headline may not come near it. */
+const smallestType = ({ fontSize }: Slot, photo: Size) =>
+  clamp(
+    SMALLEST_TYPE * Math.max(photo.width, photo.height),
+    SHRINK_IN_ROOM * fontSize,
+    fontSize / 2,
   );
 
 /** Vertical writing's bounds as seen by text that runs across it. */

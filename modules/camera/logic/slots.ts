@@ -1,147 +1,31 @@
-import type { Point } from '@/schemas/recognition';
 import type { Block } from './blocks';
-import { difference, paintFor, type ColourAt, type Paint, type Rgb } from './colours';
-import {
-  areaOf,
-  boundsOf,
-  boxAt,
-  clip,
-  cornersOf,
-  fromFrame,
-  median,
-  ownBounds,
-  sizeOf,
-  sum,
-  toFrame,
-  type Bounds,
-  type Box,
-  type Size,
-} from './geometry';
-import { indexByPlace } from './nearby';
+import { difference, examinePrint, type ColourAt, type Paint, type Rgb } from './colours';
+import { median, sum, type Bounds, type Size } from './geometry';
+import { edgePoints, OUTWARD, planRooms, SIDES, type Room } from './rooms';
+import { SQUARE_GLYPH } from './scripts';
 import { textWidth } from './text-width';
 
-/**
- * The place kept for one block's translation. Bounds are measured from the block's box, and nest:
- * `cover` hides the print, `ground` is the plain surface around it, and `room` all that is free.
- * No two rooms overlap, so a plate never moves when its neighbour's translation arrives.
- */
-export interface Slot {
-  block: Block;
-  cover: Bounds;
+/** The place kept for one block's translation, and the look of the print that it replaces. */
+export interface Slot extends Room {
+  /** The plain surface around the cover, within the room. */
   ground: Bounds;
-  room: Bounds;
-  /** The size of the print. */
   fontSize: number;
   weight: 'regular' | 'semibold';
   paint: Paint;
 }
 
-type Side = keyof Bounds;
-const OUTWARD = { left: -1, right: 1, top: -1, bottom: 1 } as const;
-const OPPOSITE = { left: 'right', right: 'left', top: 'bottom', bottom: 'top' } as const;
-const SIDES = ['right', 'left', 'bottom', 'top'] as const;
-const isSideways = (side: Side) => side === 'left' || side === 'right';
-
-/** Keeps rounding from making neighbours overlap. */
-const CLEARANCE = 0.05;
-
-interface Claim {
-  block: Block;
-  bounds: Bounds;
-  outline: Point[];
-}
-
-function setBounds(claim: Claim, bounds: Bounds) {
-  claim.bounds = bounds;
-  claim.outline = cornersOf(boxAt(claim.block.box, bounds));
-}
-
-function toClaim(block: Block): Claim {
-  const margin = block.kind === 'words' ? 0.07 * block.lineHeight : 0;
-  const { width, height } = block.box;
-  const bounds = ownBounds({ width: width + 2.5 * margin, height: height + 2 * margin });
-  return { block, bounds, outline: cornersOf(boxAt(block.box, bounds)) };
-}
-
-/** Gives up `share` of the overlap with another claim, on the side where that loses least. */
-function giveWay(claim: Claim, other: Claim, share: number) {
-  const overlap = clip(toFrame(claim.block.box, other.outline), claim.bounds);
-  if (overlap.length === 0) return;
-  const taken = boundsOf(overlap);
-  const trimmed = (side: Side, part: number): Bounds => ({
-    ...claim.bounds,
-    [side]:
-      claim.bounds[side] +
-      part * (taken[OPPOSITE[side]] - claim.bounds[side]) -
-      OUTWARD[side] * CLEARANCE,
-  });
-  const left = (side: Side) => areaOf(sizeOf(trimmed(side, 1)));
-  setBounds(
-    claim,
-    trimmed(
-      SIDES.reduce((a, b) => (left(b) > left(a) ? b : a)),
-      share,
-    ),
-  );
-}
-
-/** How far a side can move outwards, up to `wanted`, leaving a neighbouring plate its half. */
-function freeDistance(
-  claim: Claim,
-  side: Side,
-  wanted: number,
-  others: Claim[],
-  waiting: Set<Claim>,
-) {
-  const edge = claim.bounds[side];
-  const lane = {
-    ...claim.bounds,
-    [OPPOSITE[side]]: edge,
-    [side]: edge + OUTWARD[side] * 2 * wanted,
-  };
-  let free = wanted;
-  for (const other of others) {
-    const inLane = clip(toFrame(claim.block.box, other.outline), lane);
-    if (inLane.length === 0) continue;
-    const gap = Math.abs(boundsOf(inLane)[OPPOSITE[side]] - edge);
-    const beforeFigure = other.block.kind !== 'words' && isSideways(side);
-    const usable = waiting.has(other)
-      ? gap / 2
-      : gap - (beforeFigure ? 0.3 * claim.block.lineHeight : 0);
-    free = Math.min(free, usable - CLEARANCE);
-  }
-  return Math.max(0, free);
-}
-
-const edgePoints = (box: Box, bounds: Bounds, side: Side, at: number, shares: number[]) =>
-  shares.map((share) =>
-    isSideways(side)
-      ? fromFrame(box, at, bounds.top + share * (bounds.bottom - bounds.top))
-      : fromFrame(box, bounds.left + share * (bounds.right - bounds.left), at),
-  );
-
-function distanceToPhotoEdge({ block, bounds }: Claim, side: Side, photo: Size): number {
-  const from = edgePoints(block.box, bounds, side, bounds[side], [0, 1]);
-  const to = edgePoints(block.box, bounds, side, bounds[side] + OUTWARD[side], [0, 1]);
-  const limits = from.flatMap((point, corner) =>
-    [photo.width, photo.height].map((length, axis) => {
-      const at = point[axis] ?? 0;
-      const step = (to[corner]?.[axis] ?? at) - at;
-      return Math.abs(step) < 0.3 ? Infinity : ((step > 0 ? length : 0) - at) / step;
-    }),
-  );
-  return Math.max(0, Math.min(...limits));
-}
+const PROBES = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9];
+const OTHER_COLOUR = 70;
 
 /** How far the sign's own surface goes on, before a rule, a picture or its edge. */
-function plainGround(block: Block, cover: Bounds, room: Bounds, ground: Rgb, colourAt: ColourAt) {
+function plainGround({ block, cover, room }: Room, ground: Rgb, colourAt: ColourAt) {
   const bounds = { ...cover };
-  const step = Math.max(2, block.lineHeight / 8);
+  const step = Math.max(2, block.lineHeight / 16);
   for (const side of SIDES) {
     const isPlain = (at: number) =>
-      edgePoints(block.box, bounds, side, at, [0.1, 0.3, 0.5, 0.7, 0.9]).filter(
-        (point) => difference(colourAt(...point), ground) > 75,
-      ).length < 3;
+      edgePoints(block.box, bounds, side, at, PROBES).filter(
+        (point) => difference(colourAt(...point), ground) > OTHER_COLOUR,
+      ).length < 2;
     const steps = Math.floor(Math.abs(room[side] - cover[side]) / step);
     let taken = 0;
     while (taken < steps && isPlain(cover[side] + OUTWARD[side] * step * (taken + 1))) taken++;
@@ -153,6 +37,8 @@ function plainGround(block: Block, cover: Bounds, room: Bounds, ground: Rgb, col
 /** A box's height depends on its reader's padding and its ascenders, so the width has a say. */
 function printSize({ lineBoxes, lineHeight, text }: Block): number {
   const byWidth = sum(lineBoxes.map(({ width }) => width)) / textWidth(text);
+  // Square glyphs fill their whole size, so other scripts look as large at less.
+  if (SQUARE_GLYPH.test(text)) return 0.62 * lineHeight;
   return Math.min(0.86 * lineHeight, Math.max(1.08 * byWidth, 0.6 * lineHeight));
 }
 
@@ -172,64 +58,21 @@ function evenSizes(sizes: number[]): Map<number, number> {
   );
 }
 
-/** Shares the photo out among the blocks. Prices and marks keep their places, and get no slot. */
 export function planSlots(blocks: Block[], photo: Size, colourAt: ColourAt): Slot[] {
-  const claims = blocks.map(toClaim);
-  const plates = claims.filter(({ block }) => block.kind === 'words');
-  const reach = ({ block }: Claim, side: Side) =>
-    isSideways(side)
-      ? Math.min(12 * block.lineHeight, Math.max(block.box.width, 4 * block.lineHeight))
-      : (block.vertical ? 2.5 : 1) * block.lineHeight;
-  const near = indexByPlace(claims, (claim) => ({
-    ...claim.block.box,
-    width: sizeOf(claim.bounds).width + 2 * reach(claim, 'left'),
-    height: sizeOf(claim.bounds).height + 2 * reach(claim, 'top'),
+  const examined = planRooms(blocks, photo).map((room) => ({
+    room,
+    size: printSize(room.block),
+    ...examinePrint(room.block.lineBoxes, colourAt),
   }));
-  const neighbours = new Map(
-    plates.map((claim) => {
-      const around = near(
-        boxAt(claim.block.box, claim.bounds),
-        reach(claim, 'left'),
-        reach(claim, 'top'),
-      );
-      return [claim, around.filter((other) => other !== claim)];
-    }),
-  );
-
-  const waiting = new Set(plates);
-  for (const claim of plates) {
-    waiting.delete(claim);
-    for (const other of neighbours.get(claim) ?? [])
-      giveWay(claim, other, waiting.has(other) ? 0.5 : 1);
-  }
-  const covers = plates.map((claim) => ({ claim, cover: claim.bounds }));
-
-  for (const sides of [SIDES.slice(0, 2), SIDES.slice(2)]) {
-    for (const claim of plates) waiting.add(claim);
-    for (const claim of plates) {
-      waiting.delete(claim);
-      for (const side of sides) {
-        const wanted = Math.min(reach(claim, side), distanceToPhotoEdge(claim, side, photo));
-        const free = freeDistance(claim, side, wanted, neighbours.get(claim) ?? [], waiting);
-        setBounds(claim, { ...claim.bounds, [side]: claim.bounds[side] + OUTWARD[side] * free });
-      }
-    }
-  }
-
-  const sizes = evenSizes(plates.map(({ block }) => printSize(block)));
-  return covers
-    .filter(({ cover }) => Math.min(cover.right - cover.left, cover.bottom - cover.top) >= 1)
-    .map(({ claim: { block, bounds: room }, cover }) => {
-      const paint = paintFor(block.lineBoxes, colourAt);
-      const ground = plainGround(block, cover, room, paint.surface, colourAt);
-      return {
-        block,
-        cover,
-        ground,
-        room,
-        fontSize: sizes.get(printSize(block)) ?? 0,
-        weight: block.lineBoxes.length > 1 && block.text.length > 60 ? 'regular' : 'semibold',
-        paint,
-      };
-    });
+  const sizes = evenSizes(examined.map(({ size }) => size));
+  const usualSize = median(examined.map(({ size }) => size));
+  const inks = examined.map(({ inkiness }) => inkiness).sort((a, b) => b - a);
+  const boldInk = inks[inks.length >> 2] ?? 0;
+  return examined.map(({ room, size, paint, surface, inkiness }) => ({
+    ...room,
+    ground: plainGround(room, surface, colourAt),
+    fontSize: sizes.get(size) ?? size,
+    weight: inkiness > 0.72 * boldInk || size > 1.4 * usualSize ? 'semibold' : 'regular',
+    paint,
+  }));
 }

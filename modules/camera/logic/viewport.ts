@@ -59,7 +59,7 @@ export function zoomOnto(text: Bounds, viewport: Viewport): Zoom {
   const { view, fitted, fit } = viewport;
   const { width, height } = sizeOf(text);
   const filling = Math.min(view.width / width, view.height / height) / fit;
-  const scale = Math.min(MAX_OPENING_ZOOM, 0.86 * filling);
+  const scale = Math.min(MAX_OPENING_ZOOM, 0.92 * filling);
   if (!(scale > 1.15)) return UNZOOMED;
   const x = scale * (fitted.width / 2 - (fit * (text.left + text.right)) / 2);
   const y = scale * (fitted.height / 2 - (fit * (text.top + text.bottom)) / 2);

@@ -37,6 +37,9 @@ const tappableBoxes = ({ block, prices, plate }: Entry) => [
   ...prices.map(({ box }) => box),
 ];
 
+const withRoomToGrow = ({ block, prices }: Entry) =>
+  [block, ...prices].map(({ box, lineHeight }) => ({ ...box, width: box.width + 3 * lineHeight }));
+
 function Picture({ photo }: { photo: Photo }) {
   return (
     <Image
@@ -60,7 +63,7 @@ function Overlaid(props: PhotoCanvasProps & { view: Size }) {
   // Found once for each reading, so that a notice coming or going does not undo the user's zoom.
   const [opening, setOpening] = useState({ slots: [] as Slot[], width: 0, zoom: UNZOOMED });
   if (opening.slots !== slots || opening.width !== view.width) {
-    const text = boundsIn({ x: 0, y: 0, angle: 0 }, entries.flatMap(tappableBoxes));
+    const text = boundsIn({ x: 0, y: 0, angle: 0 }, entries.flatMap(withRoomToGrow));
     setOpening({
       slots,
       width: view.width,
