@@ -7,6 +7,7 @@ export const ExpoSpeechRecognitionModule = {
   start: jest.fn(),
   stop: jest.fn(),
   abort: jest.fn(),
+  setCategoryIOS: jest.fn(),
   addListener(name, listener) {
     const entry = { name, listener };
     listeners.add(entry);
