@@ -1,4 +1,4 @@
-import { PRICE } from './numbers';
+import { PRICE, PRICE_IN_SIGNS } from './numbers';
 
 export interface Span {
   start: number;
@@ -25,7 +25,9 @@ const LINK = new RegExp(
 /** One emoji or several, with their skin tones, joiners, flags and keycaps. */
 export const EMOJI = String.raw`(?:(?![©®™‼⁉])[\p{Extended_Pictographic}\p{Regional_Indicator}\p{Emoji_Modifier}][\uFE0F\u200D\u{E0020}-\u{E007F}]*|[#*\d]\uFE0F?\u20E3)+`;
 
-export const spansOf = (text: string, pattern: RegExp): Span[] =>
+const EMOJIS = new RegExp(EMOJI, 'gu');
+
+const spansOf = (text: string, pattern: RegExp): Span[] =>
   Array.from(text.matchAll(pattern), ({ index, 0: found }) => ({
     start: index,
     end: index + found.length,
@@ -40,11 +42,10 @@ export function literalsIn(text: string): Span[] {
   return [...linksIn(text), ...spansOf(withoutLinks, PRICE)].sort((a, b) => a.start - b.start);
 }
 
-/** What is left to tell a language by, once links, prices and emoji are gone. */
-export const wordsOnly = (text: string): string =>
-  text.replace(LINK, ' ').replace(PRICE, ' ').replace(new RegExp(EMOJI, 'gu'), ' ');
+const without = (text: string, prices: RegExp) =>
+  text.replace(LINK, ' ').replace(EMOJIS, ' ').replace(prices, ' ');
 
-export const hasWords = (text: string): boolean =>
-  /\p{L}/u.test(text.replace(LINK, ' ').replace(new RegExp(EMOJI, 'gu'), ' ')) &&
-  // "14,00 EUR" reads the same everywhere, but "500円" and "ten euros" do not.
-  !/^[^\p{L}]*\d ?(?:[A-Z]{3}|kr|zł|Kč|đ)[^\p{L}]*$/u.test(text);
+/** What is left to tell a language by, once links, prices and emoji are gone. */
+export const wordsOnly = (text: string): string => without(text, PRICE);
+
+export const hasWords = (text: string): boolean => /\p{L}/u.test(without(text, PRICE_IN_SIGNS));

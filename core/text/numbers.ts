@@ -12,6 +12,9 @@ const NUMBER = String.raw`\p{Nd}+(?:[.,:'’٫٬]\p{Nd}+| \p{Nd}{3}(?!\p{Nd}))*[
 /** A number, with its currency if it has one. */
 export const PRICE = new RegExp(`(?:${SIGN} ?)?${NUMBER}(?: ?${UNIT})?`, 'giu');
 
+/** "14,00 EUR" reads the same everywhere, unlike "500円" and "10 dollars". */
+export const PRICE_IN_SIGNS = new RegExp(`(?:${SIGN} ?)?${NUMBER}(?: ?${SIGN})?`, 'giu');
+
 const RECOGNISERS = CURRENCIES.map(
   ({ signs, names }) => new RegExp(alone(`${signs}|${names}`), 'iu'),
 );

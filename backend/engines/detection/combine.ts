@@ -11,13 +11,13 @@ export interface Prior {
 
 /** Log-odds for each kind of evidence; docs/text.md says how they were fitted. */
 const WEIGHTS = {
-  fastText: 0.6,
+  fastText: 0.54,
   fastTextFloor: 0.002,
-  eld: 0.044,
-  unknownToEld: 2.6,
-  everydayWord: 0.7,
+  eld: 0.038,
+  unknownToEld: 2.3,
+  everydayWord: 0.6,
   everydayShare: 3,
-  hint: 1.5,
+  hint: 2,
   translatable: 0.3,
 };
 
@@ -25,7 +25,7 @@ const FASTTEXT_CODES: Record<string, string> = { nb: 'no', fil: 'tl', 'zh-Hant':
 /** eld has one model for each of these groups, which fastText then tells apart. */
 const ELD_CODES: Record<string, string> = {
   ...FASTTEXT_CODES,
-  ...{ nn: 'no', id: 'ms', bs: 'hr', yue: 'zh', ckb: 'ku', ku: '' },
+  ...{ nn: 'no', af: 'nl', id: 'ms', bs: 'hr', yue: 'zh', ckb: 'ku', ku: '' },
 };
 const KNOWN_TO_ELD = new Set(
   (

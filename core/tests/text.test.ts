@@ -1,0 +1,196 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import {
+  cleanText,
+  hasWords,
+  splitSentences,
+  translateText,
+  TranslationRejected,
+} from '@/core/text';
+
+const SEED = { seed: 7, numRuns: 300 };
+
+async function through(engine, text, source = 'es', target = 'en') {
+  const asked = [];
+  const output = await translateText(text, { source, target }, async (sentence) => {
+    asked.push(sentence);
+    return engine(sentence);
+  });
+  return { output, asked };
+}
+const bracket = (sentence) => `[${sentence}]`;
+const same = (sentence) => sentence;
+
+test('splits sentences in every script, but not at abbreviations or ordinals', () => {
+  const cases = [
+    [
+      'en',
+      'Dr. Lee left at 3 p.m. on Monday. ',
+      '"Why?" he asked. ',
+      'It costs 2.50 in the U.S. today.',
+    ],
+    ['en', 'hi there. ', 'how are you? ', 'fine'],
+    ['de', 'Wir kommen am 3. Oktober, z. B. mit dem Zug. ', 'Gut!'],
+    ['es', '¿Dónde está la Sra. Gil? ', '¡Aquí!'],
+    ['ja', '「はい。」と言った。', '駅はどこですか？'],
+    ['hi', 'मैं ठीक हूँ। ', 'आप कैसे हैं?'],
+    ['ar', 'أين المحطة؟ ', 'شكرا.'],
+  ];
+  for (const [lang, ...sentences] of cases)
+    assert.deepEqual(splitSentences(sentences.join(''), lang), sentences);
+});
+
+test('issues all sentences before the first is answered, and a repeated one once', async () => {
+  const asked = [];
+  let release;
+  const gate = new Promise((resolve) => (release = resolve));
+  const done = translateText('Uno. Dos. Uno.', { source: 'es', target: 'en' }, (sentence) => {
+    asked.push(sentence);
+    return gate.then(() => sentence);
+  });
+  assert.deepEqual(asked, ['Uno.', 'Dos.']);
+  release();
+  assert.equal(await done, 'Uno. Dos. Uno.');
+});
+
+test('a list keeps its lines, bullets and columns', async () => {
+  const { output } = await through(
+    bracket,
+    'pan\nleche\n\n  • huevos\n2. sal ...... 1,20 €\n- té\tcafé',
+  );
+  assert.equal(output, '[pan]\n[leche]\n\n  • [huevos]\n2. [sal] ...... 1,20 €\n- [té]\t[café]');
+});
+
+test('pasted text translates as clean text does', async () => {
+  const pasted = '\uFEFFSoy\u00A0ale\u0301r\u00ADgica.\r\nEl\u200B ﬂan';
+  assert.deepEqual(
+    await through(bracket, pasted),
+    await through(bracket, 'Soy alérgica.\nEl flan'),
+  );
+});
+
+test('emoji never reach the engine, and the words on both sides do', async () => {
+  assert.equal(
+    (await through(bracket, 'Gracias 😊 Soy alérgica.')).output,
+    '[Gracias] 😊 [Soy alérgica.]',
+  );
+  assert.equal((await through(bracket, 'Mi 👩🏽‍⚕️ es de aquí 🇪🇸')).output, '[Mi es de aquí] 🇪🇸 👩🏽‍⚕️');
+});
+
+test('capitals are translated as a sentence and given back', async () => {
+  const { output, asked } = await through(() => 'Contains nuts', 'CONTIENE FRUTOS SECOS');
+  assert.deepEqual([asked, output], [['Contiene frutos secos'], 'CONTAINS NUTS']);
+  assert.deepEqual((await through(same, 'ÇIKIŞ İÇİN', 'tr')).asked, ['Çıkış için']);
+});
+
+test('links and addresses come back unchanged, even from an engine that drops them', async () => {
+  const text = 'Reserva en example.com/Mesa-libre o hola@example.com.';
+  const { output, asked } = await through((sentence) => sentence.toUpperCase(), text);
+  assert.equal(output, 'RESERVA EN example.com/Mesa-libre O hola@example.com.');
+  assert.doesNotMatch(asked.join(), /example/);
+  assert.equal((await through((sentence) => sentence.replace(/\d/g, ''), text)).output, text);
+});
+
+test('a price keeps its currency', async () => {
+  const toDollars = (sentence) =>
+    sentence.replace('Phở bò', 'Beef pho').replace('65.000 đồng', '$65,000');
+  assert.equal(
+    (await through(toDollars, 'Phở bò 65.000 đồng', 'vi')).output,
+    'Beef pho 65.000 đồng',
+  );
+  const alwaysDollars = (sentence) => sentence.replace(/\d[\d.]*( đồng)?/, '65.000 dollars');
+  assert.equal((await through(alwaysDollars, 'Phở 65.000 đồng', 'vi')).output, 'Phở 65.000 đồng');
+  assert.equal(
+    (await through((one) => one.replace(/\d/, '$$$&'), 'Flan 4,50')).output,
+    'Flan 4,50',
+  );
+  assert.equal(
+    (await through((one) => one.replace(' €', ''), 'Flan 4,50 €')).output,
+    'Flan 4,50 €',
+  );
+});
+
+test('a number may be written the local way, but never changed', async () => {
+  const local = await through(
+    () => 'Room 1108, DKK 1,100,250.',
+    'Værelse 1108, 1.100.250 kr.',
+    'da',
+  );
+  assert.equal(local.asked.length, 1);
+  assert.equal(
+    (await through((one) => one.replace('12,50', '1250'), 'Menú 12,50')).output,
+    'Menú 12,50',
+  );
+  assert.equal((await through(() => 'March 5, 30,000 yen', '3月5日、3万円', 'ja')).asked.length, 1);
+  assert.equal((await through(() => 'غرفة ١٢', 'Sala 12', 'es', 'ar')).output, 'غرفة ١٢');
+});
+
+test('text with no words is not sent', async () => {
+  for (const text of ['14,00', '14,00 €', '14 EUR', '😊', 'https://example.com/a', '']) {
+    assert.equal(hasWords(text), false);
+    assert.deepEqual(await through(bracket, text), { output: text, asked: [] });
+  }
+  for (const text of ['500円', '2 TEA', '1 PAN']) assert.equal(hasWords(text), true);
+});
+
+test('runaway and empty output are failures, and an echo of the source is not', async () => {
+  for (const answer of ['soup '.repeat(60), 'Soup, soup, soup, soup', '', ' . ']) {
+    await assert.rejects(
+      through(() => answer, 'Sopa'),
+      TranslationRejected,
+    );
+  }
+  assert.equal((await through(() => 'ha ha ha ha ha', 'jajajajaja')).output, 'ha ha ha ha ha');
+});
+
+test('sentences are spaced as the target language spaces them', async () => {
+  assert.equal((await through(() => 'Yes.', 'はい。ええ。', 'ja')).output, 'Yes. Yes.');
+  assert.equal((await through(() => 'はい。', 'Sí. Claro.', 'es', 'ja')).output, 'はい。はい。');
+});
+
+test('a long run with no punctuation goes in pieces that a model can take', async () => {
+  for (const text of [
+    'y luego fuimos a casa '.repeat(220).trim(),
+    '然后我们回家'.repeat(800),
+    '𠮷'.repeat(900),
+  ]) {
+    const pieces = splitSentences(text, 'es');
+    assert.equal(pieces.join(''), text);
+    assert.ok(pieces.every((piece) => piece.length <= 400 && piece.isWellFormed()));
+  }
+});
+
+const token = fc.oneof(
+  fc.constantFrom('hola', 'Mesa', 'CAFÉ', '駅', 'да', '.', '?', ',', '\n', '\r\n', '😊', '•', '-'),
+  fc.constantFrom('12,50 €', '$7', '1.100.250', 'a.b@example.com', 'example.com/x-1'),
+  fc.nat(9999).map(String),
+);
+const message = fc.array(token, { maxLength: 25 }).map((tokens) => tokens.join(' '));
+
+test('whatever an engine does to them, digits, signs, links, emoji and lines survive', () =>
+  fc.assert(
+    fc.asyncProperty(
+      message,
+      fc.constantFrom(/\d/g, /[€$]/g, /\d$/, /[@/]/g),
+      async (text, lost) => {
+        const { output } = await through((sentence) => sentence.replace(lost, ''), text);
+        const kept = (one) =>
+          (one.match(/[\d€$\n]|😊|a\.b@example\.com|example\.com\/x-/gu) ?? []).sort();
+        assert.deepEqual(kept(output), kept(text));
+      },
+    ),
+    SEED,
+  ));
+
+test('any line is the sum of its sentences, and cleaning twice changes nothing', () =>
+  fc.assert(
+    fc.property(
+      fc.oneof(message, fc.string({ unit: 'binary', maxLength: 900, size: 'max' })),
+      (text) => {
+        assert.equal(splitSentences(text, 'de').join(''), text);
+        assert.equal(cleanText(cleanText(text)), cleanText(text));
+      },
+    ),
+    SEED,
+  ));
