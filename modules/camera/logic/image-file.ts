@@ -1,4 +1,4 @@
-import { imageMeta } from 'image-meta';
+import { imageSize } from 'image-size';
 import { MAX_IMAGE_PIXELS } from '@/schemas/recognition';
 
 /** Above a 200-megapixel phone photo. Only the scaled copy is ever sent anywhere. */
@@ -45,7 +45,7 @@ function isWhole(bytes: Uint8Array, type: string | undefined): boolean {
 
 function readHeader(bytes: Uint8Array) {
   try {
-    return imageMeta(bytes);
+    return imageSize(bytes);
   } catch {
     return undefined;
   }

@@ -19,7 +19,7 @@ const SMALLEST_TYPE = 1 / 200;
 /** As shares of the print's size: how far type shrinks before its plate may spread further. */
 const SHRINK_IN_COVER = 0.8;
 const SHRINK_ON_GROUND = 0.42;
-const SHRINK_IN_ROOM = 0.15;
+const SHRINK_IN_ROOM = 0.25;
 
 /** Fine print may go below the photo's smallest type, and a headline may not come near it. */
 const smallestType = ({ fontSize }: Slot, photo: Size) =>

@@ -1,4 +1,3 @@
-import './support/use-phone';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { BadFile, checkImageFile } from '../logic/image-file';

@@ -10,6 +10,7 @@ import { line, PHOTO } from './support/scenes';
 
 let mockGranted = true;
 jest.mock('expo-image-picker');
+jest.mock('@/modules/speech', () => ({ SpeakButton: () => null }));
 jest.mock('expo-router', () => ({ useIsFocused: () => true, useFocusEffect() {} }));
 jest.mock('expo-camera', () => {
   const ask = async () => ({ granted: mockGranted });

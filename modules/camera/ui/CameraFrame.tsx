@@ -62,7 +62,12 @@ const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.camera },
   over: { flex: 1, pointerEvents: 'box-none' },
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { flexDirection: 'row', alignItems: 'center', gap: space.xs, padding: space.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+  },
   back: { backgroundColor: colors.scrim },
   languages: { flex: 1 },
   footer: { gap: space.sm, padding: space.sm },

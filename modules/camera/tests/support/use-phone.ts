@@ -6,7 +6,3 @@ jest.mock('expo-image', () => ({
   Image: Object.assign(() => null, jest.requireActual('./phone').imageLoader),
 }));
 jest.mock('@/lib/navigation');
-// Jest's set-up does not compile this package's ES module.
-jest.mock('image-meta', () =>
-  jest.requireActual('../../../../node_modules/image-meta/dist/index.cjs'),
-);
