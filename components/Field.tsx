@@ -1,3 +1,4 @@
+import type { ComponentProps } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useCommon } from '@/lib/strings';
 import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '@/lib/theme';
@@ -13,7 +14,9 @@ export function Input({ style, ...rest }: TextInputProps & { ref?: React.Ref<Tex
   );
 }
 
-export function Field(props: TextInputProps & { label: string; error?: string; hint?: string }) {
+export function Field(
+  props: ComponentProps<typeof Input> & { label: string; error?: string; hint?: string },
+) {
   const { label, error, hint, style, ...rest } = props;
   const styles = useStyles();
   return (

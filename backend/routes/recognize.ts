@@ -22,9 +22,9 @@ export function recognizeRoutes({ accounts: { identify, meter }, reader }: Servi
     async (c) => {
       const query = parseInput(querySchema, c.req.query());
       const lang = knownLanguageOrAuto(query.lang);
-      await meter.admitPhoto(c.var.caller, query.operationId);
-      const image = new Uint8Array(await c.req.arrayBuffer());
-      return c.json(await reader.read(image, lang, jobOf(c)));
+      const read = async () =>
+        reader.read(new Uint8Array(await c.req.arrayBuffer()), lang, jobOf(c));
+      return c.json(await meter.admitPhoto(c.var.caller, query.operationId, read));
     },
   );
 }

@@ -2,6 +2,7 @@ import { watchBackend } from '@/lib/api/watch-backend';
 import { isOnline, useConnection } from '@/lib/connection';
 import { reportError } from '@/lib/crash-reports';
 import { loadFonts } from '@/lib/fonts';
+import { startAccount } from '@/modules/account';
 import { startBilling } from '@/modules/billing';
 import { startEntitlement } from '@/modules/entitlement';
 import { startKeyboardSync } from '@/modules/keyboard';
@@ -22,6 +23,7 @@ async function start(): Promise<void> {
     loadFonts().catch(reportError),
   ]);
   startBilling();
+  void startAccount();
   startKeyboardSync();
   startPacks();
 }

@@ -6,6 +6,7 @@ import { ToastHost } from '@/components/ToastHost';
 import { reportError } from '@/lib/crash-reports';
 import { useColors } from '@/lib/theme';
 import { InterstitialHost } from '@/modules/ads';
+import { reloadIfOutlived } from '@/modules/keyboard';
 import { startApp } from '../logic/start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -13,6 +14,7 @@ void SplashScreen.preventAutoHideAsync();
 export function AppRoot() {
   const backgroundColor = useColors().page;
   const [ready, setReady] = useState(false);
+  useEffect(reloadIfOutlived, []);
   useEffect(() => {
     void startApp()
       .catch(reportError)
