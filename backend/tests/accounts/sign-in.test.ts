@@ -11,7 +11,7 @@ import {
   PASSWORD,
   startAccountsBackend,
   times,
-  useUp,
+  reportOffline,
 } from './support';
 
 const clock = holdClock();
@@ -43,7 +43,7 @@ test('a token outlasts years of absence', async (t) => {
 
 test('signing up takes over the purchase and the count, and ends the anonymous identity', async () => {
   const phone = await backend.newUser();
-  await useUp(phone, 7);
+  await reportOffline(phone, 7);
   await phone.post('/purchases', { store: 'sandbox', plan: 'annual' });
   const { isPro, usage } = await entitlement(await backend.signUp(phone));
   assert.deepEqual([isPro, usage.count], [true, 7]);
@@ -53,10 +53,10 @@ test('signing up takes over the purchase and the count, and ends the anonymous i
 test('signing in adds the counts once, and signing out resets nothing', async () => {
   const credentials = newCredentials();
   const first = await backend.signUp(backend, credentials);
-  await useUp(first, 5);
+  await reportOffline(first, 5);
   let second = await backend.newUser();
-  await useUp(second, 4);
-  for (const _ of times(2, String)) {
+  await reportOffline(second, 4);
+  for (let round = 0; round < 2; round++) {
     const signedIn = await backend.signIn(second, credentials);
     assert.deepEqual([signedIn.userId, await countOf(signedIn)], [first.userId, 9]);
     second = await backend.signOut(signedIn);
@@ -117,7 +117,7 @@ test('one email signed up twice at once makes one account', async () => {
 test('wrong passwords are limited, also when sent at once, and right ones are not', async () => {
   const credentials = newCredentials();
   await backend.signUp(backend, credentials);
-  for (const _ of times(4, String)) await backend.signIn(backend, credentials);
+  for (let round = 0; round < 4; round++) await backend.signIn(backend, credentials);
   const guess = () => backend.post('/auth/signin', { ...credentials, password: 'wrong' });
   const replies = await Promise.all(times(5, guess));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [401, 401, 401, 429, 429]);
@@ -163,7 +163,7 @@ test("deleting an account ends all its sessions, leaves no trace, and keeps the 
   const credentials = newCredentials();
   const account = await backend.signUp(await backend.newUser(), credentials);
   const otherPhone = await backend.signIn(backend, credentials);
-  await useUp(account, 20);
+  await reportOffline(account, 20);
   assert.equal(await countOf(await backend.deleteAccount(account)), 20);
   assertRefused(await otherPhone.get('/entitlement'), 401, 'unauthorized');
   assert.doesNotMatch(await backend.dump(), new RegExp(`${credentials.email}|${account.userId}`));

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { mock } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { clientOf, startTestBackend } from '@/backend/tests/support/test-backend';
+import { localDay } from '@/core/usage';
 
 export const PASSWORD = 'correct horse';
 export const newCredentials = () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD });
@@ -17,8 +18,25 @@ export const translate = (user, fields = {}, headers?) =>
   );
 export const entitlement = async (user) => (await user.get('/entitlement')).body;
 export const countOf = async (user) => (await entitlement(user)).usage.count;
-export const useUp = (user, count) =>
-  user.post('/usage', { day: utcDay(), operationIds: times(count, () => randomUUID()) });
+export const at = (utcOffset) => ({ 'X-Utc-Offset': String(utcOffset) });
+
+export function reportOffline(user, count, utcOffset = 0) {
+  const day = localDay({ now: Date.now(), utcOffset });
+  return user.post(
+    '/usage',
+    { day, operationIds: times(count, () => randomUUID()) },
+    at(utcOffset),
+  );
+}
+
+/** An offset at which it is about noon, so that no test in real time meets midnight. */
+export const NOON = (12 - new Date().getUTCHours()) * 60;
+
+export async function newUserAtNoon(backend, options?) {
+  const user = await backend.newUser(options);
+  await user.get('/entitlement', at(NOON));
+  return user;
+}
 
 export function assertRefused(reply, status, code, message = /./) {
   assert.deepEqual([reply.status, reply.body.error?.code], [status, code]);
