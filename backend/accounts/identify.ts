@@ -12,7 +12,10 @@ import type { Caller, CallerEnv } from './types';
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('base64url');
 
-function sentOffset(c: Context): number | undefined {
+export const noSession = () =>
+  new Failure('unauthorized', 'This session is not valid. Sign in again.');
+
+export function sentOffset(c: Context): number | undefined {
   const header = c.req.header('X-Utc-Offset');
   if (!header) return undefined;
   const offset = utcOffsetSchema.safeParse(header);
@@ -60,7 +63,7 @@ export function createIdentifier(db: Database, sandbox: boolean) {
 
   async function requireCaller(c: Context): Promise<Caller> {
     const caller = await findCaller(c);
-    if (!caller) throw new Failure('unauthorized', 'This session is not valid. Sign in again.');
+    if (!caller) throw noSession();
     return caller;
   }
 

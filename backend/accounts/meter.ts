@@ -88,7 +88,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
       }
     },
 
-    async admitPhoto(caller, operationId, read = () => Promise.resolve(undefined as never)) {
+    async admitPhoto(caller, operationId, read) {
       if (caller.isPro) return read();
       await ledgers.change(caller.userId, (ledger) => {
         const moment = momentOf(caller);

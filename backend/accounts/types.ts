@@ -33,7 +33,7 @@ export interface Meter {
   admitPhoto<Result>(
     caller: Caller,
     operationId: string | undefined,
-    read?: () => Promise<Result>,
+    read: () => Promise<Result>,
   ): Promise<Result>;
   report(caller: Caller, report: UsageReport): Promise<Usage>;
   usage(caller: Caller): Promise<Usage>;

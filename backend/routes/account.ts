@@ -1,5 +1,6 @@
 import { Hono, type Context } from 'hono';
 import * as z from 'zod';
+import { sentOffset } from '@/backend/accounts/identify';
 import type { CallerEnv } from '@/backend/accounts/types';
 import { readJson } from '@/backend/middleware/input';
 import type { Services } from '@/backend/services';
@@ -23,18 +24,22 @@ export function accountRoutes(services: Services) {
   const enter = (how: { creating: boolean }) => async (c: Context) => {
     await limits.signIn(c);
     // A stale token is no reason to refuse: the reply to an earlier try may have been lost.
-    const previous = await findCaller(c);
-    return c.json(await identities.signIn(await prove(c, how), previous));
+    const [previous, utcOffset] = [await findCaller(c), sentOffset(c)];
+    return c.json(await identities.signIn(await prove(c, how), previous, utcOffset));
   };
 
   return new Hono<CallerEnv>()
     .post('/auth/anonymous', async (c) => {
       await limits.install(c);
-      return c.json(await identities.install());
+      return c.json(await identities.install(sentOffset(c)));
     })
     .post('/auth/signup', enter({ creating: true }))
     .post('/auth/signin', enter({ creating: false }))
-    .post('/auth/signout', identify, async (c) => c.json(await identities.signOut(c.var.caller)))
+    .post('/auth/signout', identify, async (c) => {
+      // Each leaves a row behind, and no sign-in came before to limit it.
+      if (!c.var.caller.email) await limits.install(c);
+      return c.json(await identities.signOut(c.var.caller));
+    })
     .get('/auth/me', identify, (c) => {
       const { userId, email } = c.var.caller;
       return c.json<Account>({ userId, email, providers: auth.providers });

@@ -11,6 +11,7 @@ import {
   entitlement,
   eventually,
   holdClock,
+  identityIn,
   startAccountsBackend,
   times,
   translate,
@@ -207,6 +208,11 @@ test('changing the offset back and forth gains nothing', async () => {
   assertRefused(await translate(user, {}, at(0)), 429, 'daily_limit');
 });
 
+test('the offset sent with a new install is remembered', async () => {
+  const installed = identityIn(backend.url, await backend.post('/auth/anonymous', {}, at(60)));
+  assert.equal((await entitlement(installed)).usage.resetsAt, `${utcDay()}T23:00:00.000Z`);
+});
+
 test('an offset that no place has is refused', async () => {
   for (const offset of ['9999', '1.5', 'east']) {
     assertRefused(await translate(user, {}, at(offset)), 400, 'bad_request', /X-Utc-Offset/);
@@ -224,7 +230,10 @@ test('translations made as Pro leave the free ones alone', async () => {
   assert.deepEqual([isPro, usage.count, usage.limit], [false, 3, 20]);
 });
 
-test('a free user has 60 photos read a day', async () => {
+test('a free user has 60 photos read a day, failed readings aside', async () => {
+  backend.engine.work = fail;
+  await readPhoto();
+  backend.engine.work = async () => ({});
   const replies = await Promise.all(times(62, () => readPhoto()));
   assert.equal(replies.filter(({ status }) => status === 200).length, 60);
   assertRefused(await readPhoto(), 429, 'rate_limited', /60 photos/);

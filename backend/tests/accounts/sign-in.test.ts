@@ -7,6 +7,7 @@ import {
   countOf,
   entitlement,
   holdClock,
+  identityIn,
   newCredentials,
   PASSWORD,
   startAccountsBackend,
@@ -72,6 +73,15 @@ test('a subscription stays with the account that signs out, and with an anonymou
   const signedOut = await backend.signOut(await backend.signUp(phone, credentials));
   assert.equal((await entitlement(signedOut)).isPro, false);
   assert.equal((await entitlement(await backend.signIn(signedOut, credentials))).isPro, true);
+});
+
+test('signing out several times at once gives one new identity, with the count', async () => {
+  const phone = await backend.newUser();
+  await reportOffline(phone, 20);
+  const replies = await Promise.all(times(5, () => phone.post('/auth/signout')));
+  const [granted, ...others] = replies.sort((a, b) => a.status - b.status);
+  for (const reply of others) assertRefused(reply, 401, 'unauthorized');
+  assert.equal(await countOf(identityIn(backend.url, granted)), 20);
 });
 
 test('a sign-in whose reply was lost can be sent again', async () => {
