@@ -30,7 +30,7 @@ export const { t, useT } = defineStrings('tutor', {
   noTutorBody: 'This server has neither a chat model nor a grammar checker.',
   missingChat: 'This chat is no longer here',
   firstTurn: 'Write or say something in {{language}}',
-  firstTurnBody: 'Mistakes are welcome: each one gets a gentle correction.',
+  firstTurnBody: 'Mistakes are welcome. The tutor corrects them gently.',
   letTutorStart: 'Let the tutor start',
   message: 'Message',
   send: 'Send',

@@ -69,9 +69,11 @@ function Messages({ session: { id, lang, draft } }: { session: TutorSession }) {
         />
       )}
       ListHeaderComponent={CorrectsOnlyNotice}
+      ListHeaderComponentStyle={styles.edge}
       maintainVisibleContentPosition={FOLLOW_THE_END}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
+      tabIndex={0}
       testID="tutor-messages"
     />
   );
@@ -128,4 +130,7 @@ export function ChatScreen({ id }: { id: string }) {
   );
 }
 
-const styles = StyleSheet.create({ list: { padding: space.lg } });
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg },
+  edge: { paddingVertical: space.sm },
+});

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { NoteCard } from '@/components/Card';
 import { Input } from '@/components/Field';
@@ -15,6 +15,9 @@ import { MAX_TURN_CHARS, type TutorSession } from '@/schemas/tutor';
 import { canSend, sendTurn, setDraft, useExchanges } from '../logic/conversation';
 import { useDictation } from '../logic/use-dictation';
 import { useT } from '../strings';
+
+// A phone's field grows by itself.
+const GROWS_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 function FailedTurn({ failure, onRetry }: { failure: ApiError; onRetry: () => void }) {
   const t = useT();
@@ -87,10 +90,9 @@ export function Composer({ session }: { session: TutorSession }) {
           value={draft}
           onChangeText={(text) => setDraft(session.id, text)}
           multiline
-          numberOfLines={count > 24 ? 3 : 1}
           // The phone's own corrections would hide the mistakes that the learner came to find.
           autoCorrect={false}
-          style={styles.input}
+          style={[styles.input, GROWS_WITH_TEXT]}
           testID="tutor-input"
         />
         <IconButton
