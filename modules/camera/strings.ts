@@ -20,6 +20,7 @@ export const { t, useT } = defineStrings('camera', {
   opening: 'Opening the photo…',
   reading: 'Reading the text…',
   translating: 'Translating {{done}} of {{total}}…',
+  stopped: 'Cancelled',
   photo: 'Your photo',
 
   noText: 'No text found – try closer or better light',

@@ -39,11 +39,11 @@ export function discardLeftovers(): void {
 /** Frees native bitmaps at once, which the garbage collector would keep for a long time. */
 async function withImage<Result>(
   context: ImageManipulatorContext,
-  use: (image: ImageRef) => Promise<Result>,
+  work: (image: ImageRef) => Promise<Result>,
 ) {
   try {
     const image = await context.renderAsync();
-    return await use(image).finally(() => image.release());
+    return await work(image).finally(() => image.release());
   } finally {
     context.release();
   }

@@ -22,10 +22,10 @@ function swatchOf(image: CanvasImageSource & Size, size = swatchSize(image)): Pi
   return context.getImageData(0, 0, size.width, size.height);
 }
 
-async function withBitmap<Result>(uri: string, use: (bitmap: ImageBitmap) => Result) {
+async function withBitmap<Result>(uri: string, work: (bitmap: ImageBitmap) => Result) {
   const bitmap = await createImageBitmap(await openFile(uri));
   try {
-    return use(bitmap);
+    return work(bitmap);
   } finally {
     bitmap.close();
   }

@@ -1,6 +1,6 @@
 import type { Row } from './blocks';
 import { chooseBlocks, listedRows } from './photo-text';
-import type { PhotoState } from './photo-session';
+import type { PhotoState } from './photo-state';
 import { setPlate, type Plate } from './plates';
 import type { Slot } from './slots';
 

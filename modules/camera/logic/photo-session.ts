@@ -1,49 +1,21 @@
 import { createStore } from 'zustand';
-import {
-  Operation,
-  type BlocksResult,
-  type Outcome,
-  type PairChoice,
-  type Problem,
-} from '@/modules/translation';
+import { Operation, type Outcome, type PairChoice } from '@/modules/translation';
 import { AUTO } from '@/schemas/languages';
 import type { Recognition } from '@/schemas/recognition';
 import type { TranslatedBlock } from '@/schemas/translation';
 import { readOnBackend } from '../data/backend-reader';
 import { deviceReader } from '../data/device-reader';
 import { discard, makeCopy, openFile, readSwatch } from '../data/photo-files';
+import { t } from '../strings';
 import { blocksOf, groupLines, turnUpright, type Row } from './blocks';
 import { colourReader, type Pixels } from './colours';
 import type { DeviceReading } from './device-reading';
 import type { Bounds } from './geometry';
-import { BadFile, checkImageFile, type FileFault } from './image-file';
+import { BadFile, checkImageFile } from './image-file';
 import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
-import { chooseBlocks, listedRows, photoTexts, type Translations } from './photo-text';
-import { planSlots, type Slot } from './slots';
-
-export type Stage = 'opening' | 'reading' | 'translating';
-
-export type Trouble =
-  | Problem
-  | { kind: 'bad-file'; fault: FileFault }
-  | { kind: 'no-text' }
-  /** The phone cannot read this script, or seems to have misread it. */
-  | { kind: 'needs-backend'; doubtful: boolean };
-
-export interface PhotoState {
-  photo?: Photo;
-  /** Undefined once nothing is under way. */
-  stage?: Stage;
-  /** The share of a model that the backend has downloaded. */
-  preparing?: number;
-  trouble?: Trouble;
-  readByBackend: boolean;
-  cropped: boolean;
-  rows: Row[];
-  slots: Slot[];
-  translations: Translations;
-  result?: BlocksResult;
-}
+import type { PhotoState, Stage } from './photo-state';
+import { chooseBlocks, listedRows, photoTexts, withCorrections } from './photo-text';
+import { planSlots } from './slots';
 
 const UNTRANSLATED = { translations: {}, result: undefined };
 const UNREAD = { ...UNTRANSLATED, rows: [], slots: [] };
@@ -64,7 +36,8 @@ export class PhotoSession {
   private shownFraming: Framing | undefined;
   private turnedByHand = false;
   private trustsDevice = false;
-  private corrected = false;
+  private rowsAsRead: Row[] = [];
+  private readonly corrections = new Map<string, string>();
   private running = new AbortController();
 
   constructor(
@@ -96,25 +69,28 @@ export class PhotoSession {
 
   uncrop = () => this.frame({ ...this.framing, crop: WHOLE });
 
-  /** Readers depend on the source, so a new one reads the photo again, unless that loses typing. */
+  /** Readers depend on the source, so a new one reads the photo again. */
   setPair(pair: PairChoice) {
-    const rereads = pair.source !== this.pair.source && !this.corrected;
+    this.store.setState(pair.source === this.pair.source ? UNTRANSLATED : UNREAD);
     this.pair = pair;
-    this.store.setState(rereads ? UNREAD : UNTRANSLATED);
     return this.resume();
   }
 
   correct(id: string, text: string) {
-    this.corrected = true;
-    const { rows, translations } = this.state;
-    this.store.setState({
-      rows: rows.map((row) =>
-        row.block.id === id ? { ...row, block: { ...row.block, text } } : row,
-      ),
-      translations: { ...translations, [id]: undefined },
-    });
+    const misread = this.rowsAsRead.find(({ block }) => block.id === id)?.block.text;
+    if (misread !== undefined) this.corrections.set(misread, text);
+    const translations = { ...this.state.translations };
+    for (const { block } of this.rowsAsRead)
+      if (block.text === misread) delete translations[block.id];
+    this.store.setState({ rows: withCorrections(this.rowsAsRead, this.corrections), translations });
     return this.resume();
   }
+
+  /** Stops what is under way and keeps the photo. */
+  stop = () =>
+    this.run(async (signal) =>
+      this.update(signal, { trouble: { kind: 'failed', message: t('stopped') } }),
+    );
 
   close(): void {
     this.running.abort();
@@ -174,7 +150,6 @@ export class PhotoSession {
 
   private async read(signal: AbortSignal) {
     this.update(signal, { ...UNREAD, stage: 'opening' });
-    this.corrected = false;
     const current = this.shownFraming === this.framing;
     let photo = current ? this.state.photo : await this.showCopy(this.framing, signal);
     if (!photo) return;
@@ -196,8 +171,10 @@ export class PhotoSession {
       return this.update(signal, { trouble: { kind: 'no-text' } });
     }
     const slots = planSlots(blocksOf(rows), photo, colourReader(swatch, photo));
-    this.update(signal, { rows, slots });
-    if (!signal.aborted) await this.translate(signal);
+    if (signal.aborted) return;
+    this.rowsAsRead = rows;
+    this.store.setState({ rows: withCorrections(rows, this.corrections), slots });
+    await this.translate(signal);
   }
 
   private async recognize(photo: Photo, signal: AbortSignal): Promise<Recognition | undefined> {

@@ -36,3 +36,10 @@ export function photoTexts<Item extends Row>(
     translatedText: listed.map((row) => rowText(row, translationOf(row))).join('\n'),
   };
 }
+
+/** Corrections are kept by the text that was read, so they outlast a new reading of the photo. */
+export const withCorrections = (rows: Row[], corrections: Map<string, string>): Row[] =>
+  rows.map((row) => {
+    const text = corrections.get(row.block.text);
+    return text === undefined ? row : { ...row, block: { ...row.block, text } };
+  });

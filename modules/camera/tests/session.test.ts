@@ -199,3 +199,11 @@ test('a change of language while the photo still opens is the one that is used',
     2,
   ]);
 });
+
+test('cancelling a later step keeps a photo that has been counted, and it can go on', async () => {
+  const session = await open();
+  await Promise.all([session.setPair({ source: 'auto', target: 'fr' }), session.stop()]);
+  expect(stateOf(session)).toMatchObject({ stage: undefined, trouble: { kind: 'failed' } });
+  await session.resume();
+  expect([shown(session)[0], backend.counted.size]).toEqual(['fr: Pollo', 1]);
+});

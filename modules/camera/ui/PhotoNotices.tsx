@@ -10,7 +10,8 @@ import type { PairChoice } from '@/modules/translation';
 import { languageName } from '@/schemas/languages';
 import { MAX_PHOTO_CHARS } from '@/schemas/limits';
 import type { Entry, Status } from '../logic/entries';
-import type { PhotoSession, PhotoState } from '../logic/photo-session';
+import type { PhotoSession } from '../logic/photo-session';
+import type { PhotoState } from '../logic/photo-state';
 import { useT } from '../strings';
 
 const QUOTED_CHARACTERS = 30;

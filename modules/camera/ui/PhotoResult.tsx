@@ -138,7 +138,7 @@ export function PhotoResult({ session, onClose, onGallery }: PhotoResultProps) {
     <>
       <PhotoNotices
         {...{ session, state, entries, pair }}
-        onCancel={onClose}
+        onCancel={session.operation.historyId ? () => void session.stop() : onClose}
         onSecondReading={state.readByBackend ? undefined : () => setMode('consent')}
       />
       <Toolbar tools={tools} />
