@@ -25,6 +25,7 @@ const NEVER_STARTS_LINE = /[\p{M}\p{Pe}\p{Pf}\p{Sc}、。，！？：ー!?:;%ะ
 const NEVER_ENDS_LINE = /[\p{Ps}เ-ไເ-ໄ\u17D2\u1039]/u;
 
 function mayBreak(before: string, previous: string, next: string): boolean {
+  if (previous < '\x80' && next < '\x80' && !' -/'.includes(previous)) return false;
   if (next === ' ' || NEVER_STARTS_LINE.test(next) || NEVER_ENDS_LINE.test(previous)) return false;
   if (previous === ' ') return true;
   if (previous === '-' || previous === '/') return before.length > 3 && /\p{L}/u.test(next);

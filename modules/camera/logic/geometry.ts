@@ -77,8 +77,25 @@ export function boundsOf(points: Point[]): Bounds {
   return bounds;
 }
 
-export const boundsIn = (frame: Frame, boxes: Box[]) =>
-  boundsOf(toFrame(frame, boxes.flatMap(cornersOf)));
+/** The bounds of boxes as measured from a frame. */
+export function boundsIn(frame: Frame, boxes: Box[]): Bounds {
+  const cos = Math.cos(frame.angle);
+  const sin = Math.sin(frame.angle);
+  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+  for (const box of boxes) {
+    const x = (box.x - frame.x) * cos + (box.y - frame.y) * sin;
+    const y = (box.y - frame.y) * cos - (box.x - frame.x) * sin;
+    const along = Math.abs(Math.cos(box.angle - frame.angle)) / 2;
+    const across = Math.abs(Math.sin(box.angle - frame.angle)) / 2;
+    const halfWidth = along * box.width + across * box.height;
+    const halfHeight = across * box.width + along * box.height;
+    bounds.left = Math.min(bounds.left, x - halfWidth);
+    bounds.right = Math.max(bounds.right, x + halfWidth);
+    bounds.top = Math.min(bounds.top, y - halfHeight);
+    bounds.bottom = Math.max(bounds.bottom, y + halfHeight);
+  }
+  return bounds;
+}
 
 export const ownBounds = ({ width, height }: Size): Bounds => ({
   left: -width / 2,
@@ -139,19 +156,33 @@ function keepWhere(polygon: Point[], depth: (point: Point) => number): Point[] {
 export const boundsMeet = (a: Bounds, b: Bounds) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-/** The part of a convex polygon inside the bounds; empty if there is none. */
-export function clip(polygon: Point[], bounds: Bounds): Point[] {
-  if (!boundsMeet(boundsOf(polygon), bounds)) return [];
-  let part = keepWhere(polygon, (point) => point[0] - bounds.left);
-  part = keepWhere(part, (point) => bounds.right - point[0]);
-  part = keepWhere(part, (point) => point[1] - bounds.top);
-  return keepWhere(part, (point) => bounds.bottom - point[1]);
+const NOTHING: Point[] = [];
+
+/** The part of a convex outline inside bounds, in the bounds' frame; empty if there is none. */
+export function partWithin(frame: Frame, bounds: Bounds, outline: Point[]): Point[] {
+  const { left, top, right, bottom } = bounds;
+  // Nearly every outline lies wholly past one side, which is found out without copying it.
+  const cos = Math.cos(frame.angle);
+  const sin = Math.sin(frame.angle);
+  let sidesPassed = 0b1111;
+  for (const point of outline) {
+    const x = (point[0] - frame.x) * cos + (point[1] - frame.y) * sin;
+    const y = (point[1] - frame.y) * cos - (point[0] - frame.x) * sin;
+    sidesPassed &=
+      (x <= left ? 1 : 0) | (x >= right ? 2 : 0) | (y <= top ? 4 : 0) | (y >= bottom ? 8 : 0);
+  }
+  if (sidesPassed) return NOTHING;
+
+  let part = keepWhere(toFrame(frame, outline), (point) => point[0] - left);
+  part = keepWhere(part, (point) => right - point[0]);
+  part = keepWhere(part, (point) => point[1] - top);
+  return keepWhere(part, (point) => bottom - point[1]);
 }
 
 export const areaOf = ({ width, height }: Size) => width * height;
 
 export function sharedArea(a: Box, b: Box): number {
-  const shared = clip(toFrame(a, cornersOf(b)), ownBounds(a));
+  const shared = partWithin(a, ownBounds(a), cornersOf(b));
   const doubled = shared.map(([x, y], index) => {
     const [nextX, nextY] = shared[(index + 1) % shared.length] ?? [x, y];
     return x * nextY - nextX * y;
@@ -161,13 +192,15 @@ export function sharedArea(a: Box, b: Box): number {
 
 /** The direction that most of the boxes' length follows. */
 export function mainAngle(boxes: Box[]): number {
-  const mean = Math.atan2(
-    sum(boxes.map(({ angle, width }) => width * Math.sin(angle))),
-    sum(boxes.map(({ angle, width }) => width * Math.cos(angle))),
-  );
-  const byAngle = [...boxes].sort(
-    (a, b) => turnBetween(mean, a.angle) - turnBetween(mean, b.angle),
-  );
+  let [x, y] = [0, 0];
+  for (const { angle, width } of boxes) {
+    x += width * Math.cos(angle);
+    y += width * Math.sin(angle);
+  }
+  const mean = Math.atan2(y, x);
+  const byAngle = boxes
+    .map(({ angle, width }) => ({ angle, width, turn: turnBetween(mean, angle) }))
+    .sort((a, b) => a.turn - b.turn);
   let rest = sum(boxes.map(({ width }) => width)) / 2;
   return byAngle.find(({ width }) => (rest -= width) <= 0)?.angle ?? 0;
 }

@@ -8,13 +8,14 @@ import { deviceReader } from '../data/device-reader';
 import { discard, makeCopy, openFile, readSwatch } from '../data/photo-files';
 import { t } from '../strings';
 import { blocksOf, groupLines, turnUpright, type Row } from './blocks';
-import { colourReader, type Pixels } from './colours';
+import type { Pixels } from './colours';
 import type { DeviceReading } from './device-reading';
 import type { Bounds } from './geometry';
 import { BadFile, checkImageFile } from './image-file';
 import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
 import type { PhotoState, Stage } from './photo-state';
 import { chooseBlocks, listedRows, photoTexts, withCorrections } from './photo-text';
+import { colourReader } from './print';
 import { planSlots } from './slots';
 
 const UNTRANSLATED = { translations: {}, result: undefined };

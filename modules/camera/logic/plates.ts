@@ -41,7 +41,7 @@ const turnSlot = (slot: Slot): Slot => ({
   ...slot,
   block: { ...slot.block, box: turned(slot.block.box, -1), align: 'center' },
   cover: across(slot.cover),
-  ground: across(slot.ground),
+  findGround: () => across(slot.findGround()),
   room: across(slot.room),
 });
 
@@ -84,20 +84,22 @@ function place(slot: Slot, text: SetText, limits: Bounds): Plate {
 
 /** Stays on the print if it can, then spreads over plain ground, then over whatever is free. */
 function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
-  const { cover, ground, room, fontSize } = slot;
-  const largest = Math.min(fontSize, sizeOf(cover).height / LEADING);
-  const sideways = { ...ground, top: cover.top, bottom: cover.bottom };
-  const attempts: [Bounds, number, number][] = [
-    [cover, largest, SHRINK_IN_COVER * largest],
-    [sideways, SHRINK_IN_COVER * largest, 0.7 * largest],
-    [ground, SHRINK_IN_COVER * largest, SHRINK_ON_GROUND * fontSize],
-    [room, Math.max(least, SHRINK_ON_GROUND * fontSize), least],
-  ];
-  for (const [limits, from, to] of attempts) {
+  const { cover, room, fontSize } = slot;
+  function within(limits: Bounds, from: number, to: number) {
     const text = fitText(units, spaceIn(slot, limits), from, Math.max(to, least));
-    if (text) return place(slot, text, limits);
+    return text && place(slot, text, limits);
   }
-  return undefined;
+  const largest = Math.min(fontSize, sizeOf(cover).height / LEADING);
+  const smaller = SHRINK_IN_COVER * largest;
+  const smallest = Math.max(least, SHRINK_ON_GROUND * fontSize);
+  const onPrint = within(cover, largest, smaller);
+  if (onPrint) return onPrint;
+  const ground = slot.findGround();
+  return (
+    within({ ...ground, top: cover.top, bottom: cover.bottom }, smaller, 0.7 * largest) ??
+    within(ground, smaller, smallest) ??
+    within(room, smallest, least)
+  );
 }
 
 export function setPlate(slot: Slot, translation: string, photo: Size): Plate {

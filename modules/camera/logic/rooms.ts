@@ -4,12 +4,11 @@ import {
   areaOf,
   boundsOf,
   boxAt,
-  clip,
+  partWithin,
   cornersOf,
   fromFrame,
   ownBounds,
   sizeOf,
-  toFrame,
   type Bounds,
   type Box,
   type Size,
@@ -55,7 +54,7 @@ function toClaim(block: Block): Claim {
 
 /** Gives up `share` of the overlap with another claim, on the side where that loses least. */
 function giveWay(claim: Claim, other: Claim, share: number) {
-  const overlap = clip(toFrame(claim.block.box, other.outline), claim.bounds);
+  const overlap = partWithin(claim.block.box, claim.bounds, other.outline);
   if (overlap.length === 0) return;
   const taken = boundsOf(overlap);
   const trimmed = (side: Side, part: number): Bounds => ({
@@ -85,14 +84,12 @@ function freeDistance(
   waiting: Set<Claim>,
 ) {
   const edge = claim.bounds[side];
-  const lane = {
-    ...claim.bounds,
-    [OPPOSITE[side]]: edge,
-    [side]: edge + OUTWARD[side] * 2 * wanted,
-  };
+  const lane = { ...claim.bounds };
+  lane[OPPOSITE[side]] = edge;
+  lane[side] = edge + OUTWARD[side] * 2 * wanted;
   let free = wanted;
   for (const other of others) {
-    const inLane = clip(toFrame(claim.block.box, other.outline), lane);
+    const inLane = partWithin(claim.block.box, lane, other.outline);
     if (inLane.length === 0) continue;
     const gap = Math.abs(boundsOf(inLane)[OPPOSITE[side]] - edge);
     const beforeFigure = other.block.kind !== 'words' && isSideways(side);
@@ -104,16 +101,15 @@ function freeDistance(
   return Math.max(0, free);
 }
 
-export const edgePoints = (box: Box, bounds: Bounds, side: Side, at: number, shares: number[]) =>
-  shares.map((share) =>
-    isSideways(side)
-      ? fromFrame(box, at, bounds.top + share * (bounds.bottom - bounds.top))
-      : fromFrame(box, bounds.left + share * (bounds.right - bounds.left), at),
-  );
+/** The two ends of a side of the bounds, once it is moved to `at`. */
+export const edgeAt = (box: Box, bounds: Bounds, side: Side, at: number): [Point, Point] =>
+  isSideways(side)
+    ? [fromFrame(box, at, bounds.top), fromFrame(box, at, bounds.bottom)]
+    : [fromFrame(box, bounds.left, at), fromFrame(box, bounds.right, at)];
 
 function distanceToPhotoEdge({ block, bounds }: Claim, side: Side, photo: Size): number {
-  const from = edgePoints(block.box, bounds, side, bounds[side], [0, 1]);
-  const to = edgePoints(block.box, bounds, side, bounds[side] + OUTWARD[side], [0, 1]);
+  const from = edgeAt(block.box, bounds, side, bounds[side]);
+  const to = edgeAt(block.box, bounds, side, bounds[side] + OUTWARD[side]);
   const limits = from.flatMap((point, corner) =>
     [photo.width, photo.height].map((length, axis) => {
       const at = point[axis] ?? 0;

@@ -1,30 +1,41 @@
 import type { Block } from './blocks';
-import { difference, examinePrint, type ColourAt, type Paint, type Rgb } from './colours';
+import type { Paint } from './colours';
+import {
+  difference,
+  examinePrint,
+  OTHER_COLOUR,
+  sampleBetween,
+  type ColourAt,
+  type Sample,
+} from './print';
 import { median, sum, type Bounds, type Size } from './geometry';
-import { edgePoints, OUTWARD, planRooms, SIDES, type Room } from './rooms';
+import { swatchSize } from './photo';
+import { edgeAt, OUTWARD, planRooms, SIDES, type Room } from './rooms';
 import { SQUARE_GLYPH } from './scripts';
 import { textWidth } from './text-width';
 
 /** The place kept for one block's translation, and the look of the print that it replaces. */
 export interface Slot extends Room {
-  /** The plain surface around the cover, within the room. */
-  ground: Bounds;
+  /** The plain surface around the cover, within the room. Most plates never need it. */
+  findGround: () => Bounds;
   fontSize: number;
   weight: 'regular' | 'semibold';
   paint: Paint;
 }
 
-const PROBES = [0.1, 0.26, 0.42, 0.58, 0.74, 0.9];
-const OTHER_COLOUR = 70;
-
 /** How far the sign's own surface goes on, before a rule, a picture or its edge. */
-function plainGround({ block, cover, room }: Room, ground: Rgb, colourAt: ColourAt) {
+function plainGround(
+  { block, cover, room }: Room,
+  ground: Sample,
+  colourAt: ColourAt,
+  grain: number,
+) {
   const bounds = { ...cover };
-  const step = Math.max(2, block.lineHeight / 16);
+  const step = Math.max(grain, block.lineHeight / 16);
   for (const side of SIDES) {
     const isPlain = (at: number) =>
-      edgePoints(block.box, bounds, side, at, PROBES).filter(
-        (point) => difference(colourAt(...point), ground) > OTHER_COLOUR,
+      sampleBetween(...edgeAt(block.box, bounds, side, at), 6, colourAt).filter(
+        (sample) => difference(sample, ground) > OTHER_COLOUR,
       ).length < 2;
     const steps = Math.floor(Math.abs(room[side] - cover[side]) / step);
     let taken = 0;
@@ -64,13 +75,14 @@ export function planSlots(blocks: Block[], photo: Size, colourAt: ColourAt): Slo
     size: printSize(room.block),
     ...examinePrint(room.block.lineBoxes, colourAt),
   }));
+  const grain = Math.max(2, photo.width / swatchSize(photo).width);
   const sizes = evenSizes(examined.map(({ size }) => size));
   const usualSize = median(examined.map(({ size }) => size));
   const inks = examined.map(({ inkiness }) => inkiness).sort((a, b) => b - a);
   const boldInk = inks[inks.length >> 2] ?? 0;
   return examined.map(({ room, size, paint, surface, inkiness }) => ({
     ...room,
-    ground: plainGround(room, surface, colourAt),
+    findGround: () => plainGround(room, surface, colourAt, grain),
     fontSize: sizes.get(size) ?? size,
     weight: inkiness > 0.72 * boldInk || size > 1.4 * usualSize ? 'semibold' : 'regular',
     paint,

@@ -5,6 +5,7 @@ import { LEADING } from '../logic/fit-text';
 import { boundsOf, boxFromCorners, cornersOf, sharedArea } from '../logic/geometry';
 import { deviceLines, toRecognizedLines } from '../logic/ml-kit-lines';
 import { turnNeeded } from '../logic/ml-kit-merge';
+import { toRgb } from '../logic/print';
 import { textWidth } from '../logic/text-width';
 import { keepInView, toPhotoPoint, UNZOOMED, viewportFor, zoomAt } from '../logic/viewport';
 import { mlKitResult } from './support/ml-kit-shape';
@@ -144,11 +145,7 @@ test('an Arabic translation stays where the dish was, and leaves its price showi
 });
 
 describe('colours', () => {
-  const [GREEN, YELLOW, SKY] = [
-    [10, 80, 50],
-    [250, 220, 40],
-    [160, 200, 250],
-  ];
+  const [GREEN, YELLOW, SKY] = [0x0a5032, 0xfadc28, 0xa0c8fa];
   const sign = [{ text: 'Salida', corners: rectangle(500, 500, 200, 60) }];
   const colourAt = (x, y) => {
     if (x < 440 || x > 760 || y < 470 || y > 590) return SKY;
@@ -157,8 +154,8 @@ describe('colours', () => {
 
   test('a plate takes the ground and the ink of its sign', () => {
     const [{ paint }] = overlay(sign, () => 'Exit', colourAt).plates;
-    expect(paint.grounds).toEqual([GREEN, GREEN, GREEN]);
-    expect(contrast(paint.ink, YELLOW)).toBeLessThan(1.3);
+    expect(paint.grounds).toEqual([GREEN, GREEN, GREEN].map(toRgb));
+    expect(contrast(paint.ink, toRgb(YELLOW))).toBeLessThan(1.3);
     expect(paint.ink[2]).toBeLessThan(80);
   });
 

@@ -68,7 +68,7 @@ export const textsOf = (lines) => groupLines(lines).map((row) => rowText(row));
 export const PHOTO = { width: 2000, height: 2000 };
 
 /** The plates for these lines on white paper, and the blocks that got none. */
-export function overlay(lines, translate, colourAt = () => [255, 255, 255]) {
+export function overlay(lines, translate, colourAt = () => 0xffffff) {
   const blocks = blocksOf(groupLines(lines));
   const plates = planSlots(blocks, PHOTO, colourAt).map((slot) => ({
     ...setPlate(slot, translate(slot.block.text), PHOTO),
