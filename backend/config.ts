@@ -3,6 +3,7 @@ import path from 'node:path';
 import * as z from 'zod';
 import { accountSettings } from './accounts/settings';
 import { modelSettings } from './engines/models/settings';
+import { readerSettings } from './engines/reading/settings';
 import { tutorSettings } from './engines/tutor/settings';
 
 const home = path.join(homedir(), '.translator-ai-tutor');
@@ -15,6 +16,7 @@ export const settingsSchema = z.object({
   MODEL_DIR: z.string().default(path.join(home, 'models')).describe('Downloaded models'),
   ...accountSettings,
   ...modelSettings,
+  ...readerSettings,
   ...tutorSettings,
 });
 

@@ -1,0 +1,67 @@
+import sharp from 'sharp';
+import { Failure } from '@/backend/failure';
+import { MAX_IMAGE_PIXELS } from '@/schemas/recognition';
+
+/** Three bytes a pixel: red, green, blue. */
+export interface Pixels {
+  data: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** Enough for the small print of a full page. */
+const WORKING_SIDE = 2_560;
+const MIN_SIDE = 8;
+
+sharp.cache(false);
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Tiff', 'Heif', 'Nsgif'].map(
+    (format) => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+
+const unreadable = (message: string) => new Failure('unreadable_image', message);
+
+/** An upright, scaled copy, and the size of the upright original. */
+export async function openPhoto(file: Uint8Array) {
+  if (file.length === 0) throw unreadable('The file is empty.');
+  const image = sharp(file, { limitInputPixels: false, failOn: 'truncated' });
+  const { autoOrient: size, compression } = await image.metadata().catch(() => {
+    throw unreadable('The file is not a JPEG, PNG or WebP image.');
+  });
+  if (compression === 'hevc') throw unreadable('HEIC photos cannot be read here. Save it as JPEG.');
+  if (size.width * size.height > MAX_IMAGE_PIXELS) {
+    throw new Failure('too_large', `The image has over ${MAX_IMAGE_PIXELS / 1e6} megapixels.`);
+  }
+  const { data, info } = await image
+    .autoOrient()
+    .flatten({ background: 'white' })
+    .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .toColourspace('srgb')
+    .raw({ depth: 'uchar' })
+    .toBuffer({ resolveWithObject: true })
+    .catch(() => {
+      throw unreadable('The image is damaged or cut short.');
+    });
+  const pixels: Pixels = { data, width: info.width, height: info.height };
+  return { pixels, size, tooSmall: Math.min(info.width, info.height) < MIN_SIDE };
+}
+
+export async function resized(pixels: Pixels, width: number, height: number): Promise<Pixels> {
+  if (width === pixels.width && height === pixels.height) return pixels;
+  const raw = { width: pixels.width, height: pixels.height, channels: 3 } as const;
+  const data = await sharp(pixels.data, { raw })
+    .resize(width, height, { fit: 'fill' })
+    .raw()
+    .toBuffer();
+  return { data, width, height };
+}
+
+export function toGrey({ data }: Pixels): Uint8Array {
+  const grey = new Uint8Array(data.length / 3);
+  for (let at = 0; at < grey.length; at++) {
+    grey[at] = (data[at * 3]! * 77 + data[at * 3 + 1]! * 150 + data[at * 3 + 2]! * 29) >> 8;
+  }
+  return grey;
+}

@@ -1,0 +1,103 @@
+import { availableParallelism } from 'node:os';
+import Tesseract from 'tesseract.js';
+import type { TesseractData } from './alphabets';
+import type { Reading } from './paddle';
+import { toGrey, type Pixels } from './photo';
+
+const MARGIN = 10;
+const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー、。]`;
+const STRAY_SPACE = new RegExp(`(?<=${UNSPACED}) +(?=${UNSPACED})`, 'gu');
+// Borders and leader dots, read as punctuation.
+const STRAY_MARKS = /^[\s|_~=—‘'`:;.,\\/[\]]+|[\s|_~=—‘`\\/[\]]+$|[\u200e\u200f]/g;
+
+/** A PGM file of the line as dark ink on white, whatever its colours were. */
+function asInkOnPaper(line: Pixels): Buffer {
+  const { width, height } = line;
+  const grey = toGrey(line);
+  const sorted = grey.slice().sort();
+  const [darkest, lightest] = [
+    sorted[Math.floor(grey.length * 0.03)]!,
+    sorted[Math.floor(grey.length * 0.97)]!,
+  ];
+  const edges = Uint8Array.from([
+    ...grey.subarray(0, width * 2),
+    ...grey.subarray(-width * 2),
+  ]).sort();
+  const ground = edges[edges.length >> 1]!;
+  const ink = ground - darkest >= lightest - ground ? darkest : lightest;
+
+  const stride = width + 2 * MARGIN;
+  const paper = new Uint8ClampedArray(stride * (height + 2 * MARGIN)).fill(255);
+  const gain = 280 / (ground - ink || 1);
+  for (let at = 0; at < grey.length; at++) {
+    paper[(Math.floor(at / width) + MARGIN) * stride + MARGIN + (at % width)] =
+      (grey[at]! - ink) * gain;
+  }
+  const header = Buffer.from(`P5\n${stride} ${height + 2 * MARGIN}\n255\n`);
+  return Buffer.concat([header, new Uint8Array(paper.buffer)]);
+}
+
+export type TesseractPool = ReturnType<typeof openTesseract>;
+
+/** One tesseract.js worker for each core, switched between alphabets as needed. */
+export function openTesseract({ folder, gzip }: TesseractData) {
+  const options = { langPath: folder, gzip, cacheMethod: 'none', errorHandler() {} };
+  const slots = Array.from({ length: Math.min(3, availableParallelism()) }, () => ({
+    worker: undefined as Tesseract.Worker | undefined,
+    data: '',
+  }));
+
+  async function workerFor(slot: (typeof slots)[number], data: string) {
+    if (slot.worker && slot.data === data) return slot.worker;
+    await slot.worker?.reinitialize(data);
+    slot.worker ??= await Tesseract.createWorker(data, Tesseract.OEM.LSTM_ONLY, options);
+    await slot.worker.setParameters({
+      tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
+      tessedit_do_invert: '0',
+      preserve_interword_spaces: '1',
+      user_defined_dpi: '300',
+      debug_file: '/dev/null',
+    });
+    slot.data = data;
+    return slot.worker;
+  }
+
+  /** Reads every line in each alphabet: `result[alphabet][line]`. One call at a time. */
+  async function read(
+    lines: Pixels[],
+    alphabets: string[],
+    signal: AbortSignal,
+  ): Promise<Reading[][]> {
+    const files = lines.map(asInkOnPaper);
+    const results = alphabets.map(() => [] as Reading[]);
+    // A switch of alphabet costs more than a line, so several alphabets are shared out whole.
+    const indices = [...files.keys()];
+    const shares = alphabets.length > 1 ? [indices] : indices.map((index) => [index]);
+    const tasks = alphabets.flatMap((data, which) =>
+      shares.map((share) => ({ data, which, share })),
+    );
+    const outcomes = await Promise.allSettled(
+      slots.map(async (slot) => {
+        for (let task = tasks.shift(); task; task = tasks.shift()) {
+          const worker = await workerFor(slot, task.data);
+          for (const index of task.share) {
+            signal.throwIfAborted();
+            const { text, confidence } = (await worker.recognize(files[index]!)).data;
+            const clean = text
+              .replace(/\s+/g, ' ')
+              .replace(STRAY_SPACE, '')
+              .replace(STRAY_MARKS, '');
+            results[task.which]![index] = {
+              text: clean.normalize('NFC'),
+              confidence: confidence / 100,
+            };
+          }
+        }
+      }),
+    );
+    for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
+    return results;
+  }
+
+  return { read };
+}
