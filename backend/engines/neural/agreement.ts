@@ -1,4 +1,5 @@
 import { BuiltBatch } from '@/core/decoder/built-batch';
+import type { ModelCard } from '@/core/decoder/model';
 import type { Graphs, Row } from '@/core/decoder/runtime';
 import { StockBatch } from '@/core/decoder/stock-batch';
 import { range } from './graphs/network';
@@ -12,34 +13,47 @@ const FIRST_PIECE = 4;
 const NEAR_TIE = 0.5;
 const LEAST_AGREEMENT = 0.95;
 
-/** Whether the tokens that the built graphs write are the ones that the stock graphs rank first. */
-export async function agrees(
-  built: Graphs,
-  stock: Graphs,
-  vocabularySize: number,
-): Promise<boolean> {
-  const { startToken, endToken } = stock.card;
+async function decodeProbes(built: Graphs, vocabularySize: number): Promise<Row[]> {
+  const { startToken, endToken } = built.card;
   const pieces = Math.min(COMMON_PIECES, vocabularySize - 1) - FIRST_PIECE;
-  // Both batches hold the same rows, so the stock graphs follow the built graphs' choices.
-  const rows = range(PROBES).map((probe): Row => {
-    const source = range(4 + probe).map(
-      (at) => FIRST_PIECE + (((probe + 1) * (at + 1) * 7919) % pieces),
-    );
-    return { source: [...source, endToken], written: [startToken] };
-  });
-  const [ours, theirs] = [new BuiltBatch(built), new StockBatch(stock)];
-  await ours.add(rows);
-  await theirs.add(rows);
-
-  const verdicts: boolean[] = [];
+  const batch = new BuiltBatch(built);
+  await batch.add(
+    range(PROBES).map((probe) => {
+      const scattered = range(4 + probe).map((at) => ((probe + 1) * (at + 1) * 7919) % pieces);
+      const source = [...scattered.map((piece) => FIRST_PIECE + piece), endToken];
+      return { source, written: [startToken] };
+    }),
+  );
   for (let step = 0; step < STEPS; step++) {
-    const chosen = await ours.step();
-    (await theirs.logits()).forEach((logits, index) => {
-      const { written } = rows[index]!;
-      const bar = logits[chosen[index]!]! + NEAR_TIE;
-      if (!written.includes(endToken)) verdicts.push(logits.every((logit) => logit <= bar));
-      written.push(chosen[index]!);
+    (await batch.step()).forEach((token, index) => batch.rows[index]!.written.push(token));
+  }
+  return batch.rows;
+}
+
+/** The share of the written tokens that the stock graphs, led along the same path, rank first. */
+async function endorsedShare(stock: Graphs, probes: Row[]): Promise<number> {
+  const batch = new StockBatch(stock);
+  await batch.add(probes.map(({ source, written }) => ({ source, written: written.slice(0, 1) })));
+  const verdicts: boolean[] = [];
+  for (let step = 1; step <= STEPS; step++) {
+    (await batch.logits()).forEach((logits, index) => {
+      const { written } = batch.rows[index]!;
+      const token = probes[index]!.written[step]!;
+      const ended = written.includes(stock.card.endToken, 1);
+      if (!ended) verdicts.push(logits.every((logit) => logit <= logits[token]! + NEAR_TIE));
+      written.push(token);
     });
   }
-  return verdicts.filter(Boolean).length >= LEAST_AGREEMENT * verdicts.length;
+  return verdicts.filter(Boolean).length / verdicts.length;
+}
+
+/** Whether a rebuilt export writes what the stock one would. They take turns in memory. */
+export async function agrees(
+  open: (kind: ModelCard['graphs']) => Promise<Graphs>,
+  vocabularySize: number,
+): Promise<boolean> {
+  const built = await open('built');
+  const probes = await decodeProbes(built, vocabularySize);
+  await Promise.all([built.encoder.release(), built.decoder.release()]);
+  return (await endorsedShare(await open('stock'), probes)) >= LEAST_AGREEMENT;
 }

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { ModelCard } from '@/core/decoder/model';
 import { agrees } from './agreement';
@@ -37,13 +38,7 @@ async function rebuildExport(model: NeuralModel, draft: string): Promise<Kind> {
   const network = await readExport(model).catch(() => undefined);
   if (!network) return 'stock';
   await writeGraphs(draft, network);
-  const stock = await open('stock');
-  if (
-    await open('built')
-      .then((built) => agrees(built, stock, network.embedding.rows))
-      .catch(() => false)
-  )
-    return 'built';
+  if (await agrees(open, network.embedding.rows).catch(() => false)) return 'built';
   for (const file of await readdir(draft)) await rm(path.join(draft, file));
   return 'stock';
 }
@@ -57,7 +52,8 @@ async function prepareGraphs(model: NeuralModel, draft: string): Promise<Kind> {
 /** Fills the model's cache folder, which appears whole or not at all. */
 export async function buildModel(model: NeuralModel): Promise<void> {
   const folder = await cacheFolder(model);
-  const draft = await mkdtemp(`${folder}-draft-`);
+  const draft = `${folder}-draft-${randomUUID()}`;
+  await mkdir(draft);
   try {
     const card: ModelCard = {
       ...(await readCard(model)),

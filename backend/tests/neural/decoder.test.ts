@@ -166,6 +166,20 @@ describe('the decoder', async () => {
       assert.equal(await decoder.translate(text, EN_ES), text);
   });
 
+  test('answers any text with a translation or a named fault', async () => {
+    const texts = fc.array(
+      fc.oneof(
+        fc.string({ unit: 'binary' }),
+        fc.constantFrom('the hotel ', '\uD83D', 'ﷺ'.repeat(40)),
+      ),
+    );
+    const property = fc.asyncProperty(texts, async (parts) => {
+      const outcome = await decoder.translate(parts.join(''), EN_ES).catch((error) => error);
+      assert.ok(typeof outcome === 'string' || outcome instanceof DecoderError);
+    });
+    await fc.assert(property, { seed: 1, numRuns: 40 });
+  });
+
   test('cuts an over-long sentence into parts that the model can take', async () => {
     const recorder = recording(sources.built);
     const watched = await loadDecoder(recorder.source);

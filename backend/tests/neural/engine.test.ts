@@ -140,3 +140,9 @@ for (const [name, mislead] of Object.entries(MISREADINGS)) {
     assert.equal(await start(t, model).translate('The hotel is closed.'), 'El hotel está cerrado.');
   });
 }
+
+test('a misread M2M100 keeps its stock graphs too', async () => {
+  const model = copyStandIn('m2m100');
+  editConfig({ scale_embedding: false })(model.dir);
+  assert.equal(kindOfGraphs(await runnableFiles(model)), 'stock');
+});
