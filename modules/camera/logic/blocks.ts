@@ -9,15 +9,14 @@ import {
   type Box,
   type Corners,
 } from './geometry';
-import { toParagraphs, type Alignment, type Paragraph } from './paragraphs';
+import { toParagraphs, type Paragraph } from './paragraphs';
 import { toPieces, type Kind, type Piece } from './pieces';
 import { tiePrices } from './price-ties';
 import { inReadingOrder } from './reading-order';
 import { readsRightToLeft } from './scripts';
 
-export interface Block {
+export interface Block extends Omit<Paragraph, 'lines'> {
   id: string;
-  text: string;
   /** Only `words` are translated and covered. */
   kind: Kind;
   /** Its width runs along the writing: down the photo if `vertical`. */
@@ -25,7 +24,6 @@ export interface Block {
   lineBoxes: Box[];
   lineHeight: number;
   vertical: boolean;
-  align: Alignment;
 }
 
 /** A block and the prices that belong to it. */
@@ -47,22 +45,26 @@ export function turnUpright(recognition: Recognition): Recognition {
   };
 }
 
-function toBlock({ lines, text, align }: Paragraph, id: string): Block {
+function toBlock({ lines, ...paragraph }: Paragraph, id: string): Block {
   const [{ kind, vertical, box }] = lines;
   const lineBoxes = lines.map((line) => line.box);
   return {
+    ...paragraph,
     id,
-    text,
     kind,
     box: lines.length > 1 ? boxAround(lineBoxes.flatMap(cornersOf), mainAngle(lineBoxes)) : box,
     lineBoxes,
     lineHeight: median(lineBoxes.map(({ height }) => height)),
     vertical,
-    align,
   };
 }
 
-const alone = (piece: Piece): Paragraph => ({ lines: [piece], text: piece.text, align: 'center' });
+const alone = (piece: Piece): Paragraph => ({
+  lines: [piece],
+  text: piece.text,
+  align: 'center',
+  isBodyText: false,
+});
 
 function sortRows(rows: Row[], pieces: Piece[], rightToLeft: boolean): Row[] {
   const length = (some: Piece[]) => sum(some.map(({ box }) => box.width));

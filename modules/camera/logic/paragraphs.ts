@@ -19,6 +19,8 @@ export interface Paragraph {
   lines: [Piece, ...Piece[]];
   text: string;
   align: Alignment;
+  /** Prose, or the description under a dish. */
+  isBodyText: boolean;
 }
 
 /** How a line sits under another; distances are in line heights. */
@@ -158,6 +160,9 @@ function alignmentOf(steps: Step[], start: Alignment, hasPrice: boolean): Alignm
   return votes(best) > 0 ? best : 'center';
 }
 
+/** In font sizes: about eight words. */
+const PROSE_WIDTH = 24;
+
 /** Joins wrapped sentences, and keeps the items of a list or menu apart. */
 export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
   const steps = findSteps(lines);
@@ -178,12 +183,20 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
 
   return chains(lines, wraps).map((run) => {
     const text = run.map((line) => line.text).reduce(joinLines);
-    const around = [stepTo.get(run[0]), ...run.map((line) => stepFrom.get(line))];
+    const before = stepTo.get(run[0]);
+    const hasPrice = run.some((line) => priced.has(line));
+    const describesDish = !!before && before.gap < 0.8 && priced.has(before.above);
+    const around = [before, ...run.map((line) => stepFrom.get(line))];
     const align = alignmentOf(
       around.flatMap((step) => step ?? []),
       readsRightToLeft(text) ? 'right' : 'left',
-      run.some((line) => priced.has(line)),
+      hasPrice,
     );
-    return { lines: run, text, align };
+    return {
+      lines: run,
+      text,
+      align,
+      isBodyText: !hasPrice && (describesDish || textWidth(text) > PROSE_WIDTH),
+    };
   });
 }

@@ -81,8 +81,6 @@ export interface Print {
   paint: Paint;
   /** The ground as photographed, before any change for contrast. */
   surface: Sample;
-  /** How much ink the lines carry, which tells bold from light. */
-  inkiness: number;
 }
 
 const EDGES = [-0.58, -0.47, 0.47, 0.58];
@@ -91,7 +89,7 @@ const BLACK = 0;
 /** As a sum over the three channels: anything further from the ground is not light and shade. */
 export const OTHER_COLOUR = 70;
 
-/** The ground is what runs along the lines' edges, and the ink what differs most from it inside. */
+/** The ink is what differs most from the usual colour, and the ground what is left along the edges. */
 export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
   const inThirds = (heights: number[]) =>
     [
@@ -102,7 +100,12 @@ export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
   const [start, middle, end] = inThirds(EDGES);
   const edges = start.concat(middle, end);
   const inside = ([] as Sample[]).concat(...inThirds(INSIDE));
-  const blurredInk = meanOfRanks(inside, meanOfRanks(edges, BLACK, 0.45, 0.55), 0.9, 0.98);
+  const blurredInk = meanOfRanks(
+    inside,
+    meanOfRanks(edges.concat(inside), BLACK, 0.45, 0.55),
+    0.9,
+    0.98,
+  );
 
   // Thin strokes and rules blur into their ground: the true ground and ink lie further apart.
   const groundOf = (samples: Sample[]) => meanOfRanks(samples, blurredInk, 0.6, 0.85);
@@ -116,7 +119,5 @@ export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
   return {
     paint: readable({ grounds: [local(start), local(middle), local(end)], ink }),
     surface,
-    inkiness:
-      inside.reduce((total, sample) => total + difference(sample, surface), 0) / inside.length,
   };
 }

@@ -78,13 +78,11 @@ export function planSlots(blocks: Block[], photo: Size, colourAt: ColourAt): Slo
   const grain = Math.max(2, photo.width / swatchSize(photo).width);
   const sizes = evenSizes(examined.map(({ size }) => size));
   const usualSize = median(examined.map(({ size }) => size));
-  const inks = examined.map(({ inkiness }) => inkiness).sort((a, b) => b - a);
-  const boldInk = inks[inks.length >> 2] ?? 0;
-  return examined.map(({ room, size, paint, surface, inkiness }) => ({
+  return examined.map(({ room, size, paint, surface }) => ({
     ...room,
     findGround: () => plainGround(room, surface, colourAt, grain),
     fontSize: sizes.get(size) ?? size,
-    weight: inkiness > 0.72 * boldInk || size > 1.4 * usualSize ? 'semibold' : 'regular',
+    weight: room.block.isBodyText && size < 1.3 * usualSize ? 'regular' : 'semibold',
     paint,
   }));
 }
