@@ -47,6 +47,16 @@ const wordCount = (text: string) => text.match(/\S+/g)?.length ?? 0;
 const isUnknownWord = ({ rule }: Match) =>
   /MORFOLOGIK|HUNSPELL|SPELLER|SPELLING_RULE/.test(rule.id);
 
+/** Learners mostly get accents and double letters wrong, which the spelling check does not know. */
+function likeliestFix(match: Match, original: string): string | undefined {
+  const outline = (word: string) =>
+    word.normalize('NFD').replace(/\p{M}/gu, '').replace(/(.)\1/gu, '$1');
+  const fixes = match.replacements.slice(0, 3).map(({ value }) => value);
+  return (
+    (isUnknownWord(match) && fixes.find((fix) => outline(fix) === outline(original))) || fixes[0]
+  );
+}
+
 function kindOf(match: Match, original: string, fix: string): MistakeKind {
   const rule = `${match.rule.id} ${match.rule.category.id}`;
   if (original.toLowerCase() === fix.toLowerCase()) return 'capitals';
@@ -61,12 +71,13 @@ function kindOf(match: Match, original: string, fix: string): MistakeKind {
   return /CONFUS/.test(rule) ? 'choice' : 'grammar';
 }
 
-/** The mistakes that a learner would want to hear of, each with LanguageTool's first suggestion. */
+/** The mistakes that a learner would want to hear of, each with one fix. */
 export function findingsOf({ text, spoken }: Turn, matches: Match[]): Finding[] {
   return matches.flatMap((match) => {
     const { offset: start, rule } = match;
     const end = start + match.length;
-    const [original, fix] = [text.slice(start, end), match.replacements[0]?.value];
+    const original = text.slice(start, end);
+    const fix = likeliestFix(match, original);
     if (fix === undefined || MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`))
       return [];
     const kind = kindOf(match, original, fix);
