@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { useMayTranslate, useStanding } from '@/modules/entitlement';
 import { dropInterstitial, showInterstitial, useInterstitial } from '../logic/pacing';
@@ -8,7 +8,11 @@ const QUIET_AFTER_PAYWALL_MS = 60_000;
 /** Long enough to see where the user went on leaving the result. */
 const SETTLE_MS = 150;
 
-export const AdBanner = () => (useStanding() === 'free' ? <slot.Banner /> : null);
+/** A tab that is out of sight stays mounted, and must not load an ad that nobody sees. */
+export function AdBanner() {
+  const focused = useIsFocused();
+  return useStanding() === 'free' && focused ? <slot.Banner /> : null;
+}
 
 export function InterstitialHost() {
   const phase = useInterstitial();

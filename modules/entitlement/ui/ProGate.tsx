@@ -1,4 +1,4 @@
-import { useIsFocused, useSegments } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
@@ -19,16 +19,17 @@ export function ProGate({ reason, children }: ProGateProps) {
   const common = useCommon();
   const standing = useStanding();
   const focused = useIsFocused();
-  const amongTabs = useSegments()[0] === '(tabs)';
-  const visiting = useRef(false);
+  const navigation = useNavigation();
+  const visitedAt = useRef<number>(undefined);
 
   useEffect(() => {
-    // A screen that opens over this one, such as the paywall, does not end the visit.
-    if (!focused && amongTabs) visiting.current = false;
-    if (!focused || visiting.current || standing === 'unknown') return;
-    visiting.current = true;
+    // Another tab ends the visit. A screen that opens over this one, such as the paywall, does not.
+    const { type, index = 0 } = navigation.getState() ?? {};
+    if (!focused && type === 'tab' && index !== visitedAt.current) visitedAt.current = undefined;
+    if (!focused || visitedAt.current !== undefined || standing === 'unknown') return;
+    visitedAt.current = index;
     if (standing === 'free') openPaywall(reason);
-  }, [focused, amongTabs, standing, reason]);
+  }, [focused, navigation, standing, reason]);
 
   if (standing === 'pro') return children;
   if (standing === 'unknown') {
