@@ -87,7 +87,10 @@ test('a recording stops after five minutes', async () => {
     emitResult('hola', false);
     await pass(50_000);
   }
-  expect(state().stoppedBy).toBe('length');
+  emit('end');
+  await pass(0);
+  expect(state()).toMatchObject({ phase: 'ended', stoppedBy: 'length' });
+  expect(history()).toMatchObject([{ sourceText: 'hola' }]);
 });
 
 test('silence costs nothing', async () => {
