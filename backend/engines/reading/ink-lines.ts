@@ -1,12 +1,20 @@
-import sharp from 'sharp';
-import { findBlobs, outlineOf, Unions, type Blob } from './blobs';
-import { resized, toGrey, type Pixels } from './photo';
+import { outlineOf, Unions, type Blob } from './blobs';
+import { findInk } from './ink';
+import { resized, type Pixels } from './photo';
 import { across, contains, padded, stripAt, tightStrip, type Strip } from './strip';
 
-const WORKING_SIDE = 1_800;
-const MIN_CONTRAST = 16;
-const MIN_LETTER_HEIGHT = 8;
+/** A fine pass for small print, and a coarse one where the strokes of a character run together. */
+const PASSES = [
+  { side: 2_000, cell: 18, trims: true },
+  { side: 700, cell: 12, trims: false },
+];
+const MIN_LETTER_HEIGHT = 7;
 const MAX_LINES = 300;
+
+interface Candidate {
+  strip: Strip;
+  letters: number;
+}
 
 interface Box {
   start: number;
@@ -50,7 +58,7 @@ function chains(blobs: Blob[], sideways: boolean): Box[][] {
       : { start: left, end: right, top, bottom, blobs: [blob] };
   });
   const letters = boxes.filter(
-    (box) => heightOf(box) >= MIN_LETTER_HEIGHT && box.end - box.start < heightOf(box) * 9,
+    (box) => heightOf(box) >= MIN_LETTER_HEIGHT && box.end - box.start < heightOf(box) * 7,
   );
   return cluster(letters, 2, (a, b, shared) => {
     const [low, high] = [Math.min(heightOf(a), heightOf(b)), Math.max(heightOf(a), heightOf(b))];
@@ -58,97 +66,79 @@ function chains(blobs: Blob[], sideways: boolean): Box[][] {
   });
 }
 
-/** Pixels that stand out from their surroundings, to the dark side or the light. */
-function inkMask(grey: Uint8Array, ground: Uint8Array, spread: Uint8Array, sign: number) {
-  const mask = new Uint8Array(grey.length);
-  for (let at = 0; at < mask.length; at++) {
-    mask[at] = (ground[at]! - grey[at]!) * sign > Math.max(MIN_CONTRAST, spread[at]! * 0.7) ? 1 : 0;
-  }
-  return mask;
+/** Icons, frames and rules beside a line join its chain; they stand taller than its letters. */
+function withoutTallMarks(chain: Box[], turned: boolean): Box[][] {
+  const heights = chain.map(heightOf).sort((a, b) => a - b);
+  const limit = heights[Math.floor((heights.length - 1) * 0.75)]! * 1.45;
+  // Many tall marks are whole characters among the parts of others.
+  const tall = heights.filter((height) => height > limit).length;
+  if (chain.length < 6 || tall === 0 || tall > 3) return [chain];
+  const letters = chain.filter((box) => heightOf(box) <= limit).flatMap(({ blobs }) => blobs);
+  return chains(letters, turned);
 }
 
-async function blurred(plane: Uint8Array, width: number, height: number, cell: number) {
-  const raw = (columns: number, rows: number) => ({
-    raw: { width: columns, height: rows, channels: 1 as const },
-  });
-  const [columns, rows] = [Math.ceil(width / cell), Math.ceil(height / cell)];
-  const coarse = await sharp(plane, raw(width, height))
-    .resize(columns, rows, { fit: 'fill' })
-    .blur(2)
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
-  return sharp(coarse, raw(columns, rows))
-    .resize(width, height, { fit: 'fill', kernel: 'linear' })
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
+function toCandidate(box: Box, turned: boolean, scale: number): Candidate[] {
+  const { blobs } = box;
+  const heights = blobs.map((blob) => (turned ? blob.right - blob.left : blob.bottom - blob.top));
+  const letterHeight = Math.max(...heights);
+  const long = box.end - box.start > letterHeight * 3;
+  if (blobs.length < 2 && !long) return [];
+  const points = blobs.flatMap((blob) => outlineOf(blob, 1 / scale, 1 / scale));
+  const fitted = long ? tightStrip(points) : stripAt(points, 0);
+  const strip = turned ? across(fitted) : fitted;
+  const { length, thickness } = strip;
+  const filled = blobs.reduce((sum, { area }) => sum + area, 0) / scale ** 2 / (length * thickness);
+  const lineLike =
+    thickness * scale < letterHeight * 2.2 &&
+    length > thickness * 0.9 &&
+    filled > 0.12 &&
+    filled < 0.75;
+  return lineLike ? [{ strip, letters: blobs.length }] : [];
 }
+
+/** A piece of a longer line: the holes in its letters, or the same line from the other pass. */
+const isPartOf = (inner: Candidate, outer: Candidate) =>
+  contains(outer.strip, inner.strip.x, inner.strip.y) &&
+  inner.strip.length < outer.strip.length * 1.05 &&
+  inner.strip.thickness < outer.strip.thickness * 1.15 &&
+  // A long, thinner line inside may be the real one, so both are read.
+  (inner.letters < 5 ||
+    inner.strip.thickness > outer.strip.thickness * 0.75 ||
+    inner.strip.length < outer.strip.length * 0.3);
 
 /** Finds lines with no model: ink is what contrasts with its ground, and letters stand in rows. */
 export async function findInkLines(photo: Pixels): Promise<Strip[]> {
-  const scale = Math.min(2, WORKING_SIDE / Math.max(photo.width, photo.height));
-  const [width, height] = [Math.ceil(photo.width * scale), Math.ceil(photo.height * scale)];
-  const grey = toGrey(await resized(photo, width, height));
-  const cell = Math.max(width, height) / 100;
-  const ground = await blurred(grey, width, height, cell);
-  const spread = await blurred(
-    grey.map((value, at) => Math.abs(value - ground[at]!)),
-    width,
-    height,
-    cell,
-  );
-
-  const inks = [1, -1].map((sign) => {
-    const blobs = findBlobs(inkMask(grey, ground, spread, sign), width);
-    return blobs.filter(({ left, right, top, bottom, area }) => {
-      const [columns, rows] = [right - left, bottom - top];
-      return (
-        area >= 14 && area > columns * rows * 0.13 && Math.min(columns, rows) < WORKING_SIDE / 5
-      );
-    });
-  });
-
-  const [level, sideways] = [false, true].map((turned) => {
-    const found = inks.flatMap((blobs) => chains(blobs, turned)).map(merged);
-    const lines = found.flatMap((box) => {
-      const points = box.blobs.flatMap((blob) => outlineOf(blob, 1 / scale, 1 / scale));
-      const letterHeight =
-        Math.max(
-          ...box.blobs.map((blob) => (turned ? blob.right - blob.left : blob.bottom - blob.top)),
-        ) / scale;
-      const long = box.end - box.start > letterHeight * scale * 3;
-      if (box.blobs.length < 2 && !long) return [];
-      const fitted = long ? tightStrip(points) : stripAt(points, 0);
-      const strip = turned ? across(fitted) : fitted;
-      const filled =
-        box.blobs.reduce((sum, { area }) => sum + area, 0) /
-        scale ** 2 /
-        (strip.length * strip.thickness);
-      const lineLike =
-        strip.thickness < letterHeight * 1.9 &&
-        strip.length > strip.thickness * 0.9 &&
-        filled > 0.12 &&
-        filled < 0.75;
-      return lineLike ? [{ strip, letters: box.blobs.length }] : [];
-    });
-    // Letters of one column line up too, but only a real line makes a long chain.
-    return { lines, merit: lines.reduce((sum, { letters }) => sum + Math.max(0, letters - 3), 0) };
-  });
-
-  const { lines } = sideways!.merit > level!.merit * 1.5 ? sideways! : level!;
-  const weight = ({ strip, letters }: (typeof lines)[number]) =>
-    strip.thickness * Math.sqrt(letters) * strip.length;
-  const kept: Strip[] = [];
-  for (const { strip } of lines.sort((a, b) => weight(b) - weight(a))) {
-    // The holes in letters, and the halo round them, chain up inside the real line.
-    const inner = kept.some(
-      (outer) =>
-        outer.thickness < strip.thickness * 3.5 &&
-        outer.thickness > strip.thickness * 1.15 &&
-        contains(outer, strip.x, strip.y),
+  const level: Candidate[] = [];
+  const sideways: Candidate[] = [];
+  for (const { side, cell, trims } of PASSES) {
+    const scale = Math.min(side / 1_000, side / Math.max(photo.width, photo.height));
+    const copy = await resized(
+      photo,
+      Math.ceil(photo.width * scale),
+      Math.ceil(photo.height * scale),
     );
-    if (!inner && kept.length < MAX_LINES) kept.push(strip);
+    for (const blobs of await findInk(copy, cell)) {
+      for (const turned of [false, true]) {
+        const found = chains(blobs, turned)
+          .flatMap((chain) => (trims ? withoutTallMarks(chain, turned) : [chain]))
+          .flatMap((chain) => toCandidate(merged(chain), turned, scale));
+        (turned ? sideways : level).push(...found);
+      }
+    }
   }
-  return kept.map((strip) => padded(strip, strip.thickness * 0.3, strip.thickness * 0.2));
+
+  // Letters of neighbouring lines stand in columns too, but only a real line runs on for long.
+  const merit = (lines: Candidate[]) =>
+    lines.reduce(
+      (sum, { strip, letters }) =>
+        sum + Math.max(0, Math.min(letters, (2 * strip.length) / strip.thickness) - 4),
+      0,
+    );
+  const lines = merit(sideways) > merit(level) * 1.2 ? sideways : level;
+
+  const kept: Candidate[] = [];
+  for (const line of lines.sort((a, b) => b.strip.length - a.strip.length)) {
+    if (kept.length < MAX_LINES && !kept.some((outer) => isPartOf(line, outer))) kept.push(line);
+  }
+  return kept.map(({ strip }) => padded(strip, strip.thickness * 0.3, strip.thickness * 0.18));
 }

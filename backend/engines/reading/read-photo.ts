@@ -27,6 +27,7 @@ export interface Engines {
 type Context = Engines & { photo: Pixels; signal: AbortSignal };
 
 const SAMPLE_SIZE = 6;
+const FAINT_TRACE = 0.15;
 /** A strip this much taller than wide runs down the photo; a squarer one is a short word. */
 const COLUMN_RATIO = 1.4;
 const UPRIGHT_IN_COLUMNS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
@@ -156,6 +157,8 @@ async function survey(context: Context, found: Strip[], given?: Alphabet): Promi
       : [unknown.slice(0, 1), unknown.slice(1)];
   for (const way of ways) {
     for (const alphabets of rounds) {
+      // Trying every alphabet is slow, and even upside down a real text shows a trace.
+      if (way !== ways[0] && alphabets.length > 1 && best.score < FAINT_TRACE) continue;
       const trial = await bestAlphabet(context, way.strips, alphabets);
       const score = (trial?.score ?? 0) * way.favour;
       if (score > best.score) best = { heading: way.heading, alphabet: trial?.alphabet, score };

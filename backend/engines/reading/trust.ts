@@ -30,6 +30,8 @@ export function weightOf(line: Line, letters = WORD_CHARACTER): number {
 /** `guessed` lines were found without a model, so many of them are not text at all. */
 export function isBelievable({ text, confidence }: Line, guessed: boolean): boolean {
   const size = sizeOf(text);
+  // Fences, wires and rules read as rows of dashes.
+  if (lettersIn(text, /[ー一二ニ]/g) * 4 > size && size > 4) return false;
   if (size === 0 || size * 2 < text.replace(/[\s.·…\p{M}]/gu, '').length) return false;
   if (size <= 2) return confidence >= (/\d/.test(text) ? 0.7 : 0.88) && !(guessed && size === 1);
   return confidence >= (guessed ? (size <= 4 ? 0.65 : 0.45) : 0.5);
