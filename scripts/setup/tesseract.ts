@@ -1,7 +1,7 @@
 import { ALL_DATA } from '@/backend/engines/reading/alphabets';
 import { installSystemPackages } from '../commands';
 
-const packages = ALL_DATA.map((name) => `tesseract-ocr-${name.replace('_', '-')}`);
+const packages = ALL_DATA.map((name) => `tesseract-ocr-${name.replaceAll('_', '-')}`);
 console.log(
   installSystemPackages(packages)
     ? "Tesseract's language data is installed."

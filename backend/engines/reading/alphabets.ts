@@ -39,7 +39,10 @@ const OWN_DATA: Record<string, string> = {
 const ACCENTED_LATIN = ['spa', 'fra', 'deu', 'por'];
 const PADDLE_SCRIPTS = ['Latn', 'Hans', 'Hant', 'Jpan'];
 
+const COLUMN_DATA = ['jpn_vert', 'chi_sim_vert', 'chi_tra_vert'];
+
 export const ALL_DATA = [
+  ...COLUMN_DATA,
   ...Object.values(SCRIPTS).map(({ data }) => data),
   ...Object.values(OWN_DATA),
 ];
@@ -50,6 +53,8 @@ export interface Alphabet {
   letters: RegExp;
   /** PP-OCRv6 has all of its letters. */
   inPaddle: boolean;
+  /** Reads upright characters down a column. */
+  columns?: true;
 }
 
 export interface TesseractData {
@@ -91,3 +96,8 @@ export const latinVariants = (installed: string[]): Alphabet[] =>
   ['eng', ...ACCENTED_LATIN]
     .filter((data) => installed.includes(data))
     .map((data) => ({ data, letters: /\p{sc=Latin}/gu, inPaddle: true }));
+
+export function columnVariant(alphabet: Alphabet, installed: string[]): Alphabet | undefined {
+  const data = `${alphabet.data}_vert`;
+  return installed.includes(data) ? { ...alphabet, data, columns: true } : undefined;
+}

@@ -1,0 +1,72 @@
+import type { Alphabet } from './alphabets';
+import { LINE_HEIGHT, type Paddle, type Reading } from './paddle';
+import type { Pixels } from './photo';
+import { crop, type Strip } from './strip';
+import type { TesseractPool } from './tesseract';
+import { weightOf, type Line } from './trust';
+
+export interface Engines {
+  paddle?: Paddle;
+  tesseract: TesseractPool;
+  installed: string[];
+}
+
+export type Context = Engines & { photo: Pixels; signal: AbortSignal };
+
+const SAMPLE_SIZE = 6;
+
+export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+
+const withReadings = (strips: Strip[], readings: Reading[]): Line[] =>
+  strips.map((strip, index) => ({ strip, ...readings[index]! }));
+
+/** The strips that say most about a photo: large, and several letters long. */
+export function sample(strips: Strip[]): Strip[] {
+  const merit = ({ length, thickness }: Strip) =>
+    Math.min(length / thickness, 8) * Math.sqrt(thickness);
+  return [...strips].sort((a, b) => merit(b) - merit(a)).slice(0, SAMPLE_SIZE);
+}
+
+/** The middle of a long line tells as much as all of it, sooner. */
+export const excerpt = (strip: Strip): Strip => ({
+  ...strip,
+  length: Math.min(strip.length, strip.thickness * 8),
+});
+
+export async function readWithPaddle(
+  { paddle, photo, signal }: Context,
+  strips: Strip[],
+): Promise<Line[]> {
+  const lines: Line[] = [];
+  for (const strip of strips) {
+    // The model runs on this thread, so a closed connection is heard only between lines.
+    await new Promise(setImmediate);
+    signal.throwIfAborted();
+    lines.push({ strip, ...(await paddle!.readLine(crop(photo, strip, LINE_HEIGHT))) });
+  }
+  return lines;
+}
+
+export async function readWithTesseract(
+  { tesseract, photo, signal }: Context,
+  strips: Strip[],
+  alphabets: Alphabet[],
+) {
+  const crops = strips.map((strip) => crop(photo, strip, LINE_HEIGHT));
+  const readings = await tesseract.read(
+    crops,
+    alphabets.map(({ data }) => data),
+    signal,
+  );
+  return readings.map((own) => withReadings(strips, own));
+}
+
+/** Tries alphabets on a sample, and returns the one that reads most of it in its own letters. */
+export async function bestAlphabet(context: Context, strips: Strip[], alphabets: Alphabet[]) {
+  const trials = await readWithTesseract(context, strips, alphabets);
+  const scored = alphabets.map((alphabet, index) => ({
+    alphabet,
+    score: sum(trials[index]!.map((line) => weightOf(line, alphabet.letters))),
+  }));
+  return scored.sort((a, b) => b.score - a.score)[0];
+}

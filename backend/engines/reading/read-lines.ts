@@ -1,0 +1,74 @@
+import { AUTO } from '@/schemas/languages';
+import { latinVariants, likelyAlphabets, type Alphabet } from './alphabets';
+import {
+  bestAlphabet,
+  excerpt,
+  readWithPaddle,
+  readWithTesseract,
+  sample,
+  sum,
+  type Context,
+} from './line-readers';
+import type { Strip } from './strip';
+import { coverage, isSure, lettersIn, type Line } from './trust';
+
+/** Of two readings of a line, the one in the photo's own script, unless it is poor or partial. */
+function better(own: Line, other: Line | undefined, { letters }: Alphabet): Line {
+  if (!other) return own;
+  const native = lettersIn(own.text, letters);
+  if (native === 0)
+    return coverage(other) >= coverage(own) * 0.7 && other.confidence > own.confidence - 0.1
+      ? other
+      : own;
+  const otherIsWhole = isSure(other) && lettersIn(other.text, /[\p{sc=Latin}\p{N}]/gu) > 0;
+  return otherIsWhole && own.confidence < 0.75 ? other : own;
+}
+
+async function readWithBoth(
+  context: Context,
+  strips: Strip[],
+  alphabet: Alphabet,
+): Promise<Line[]> {
+  const [own = []] = await readWithTesseract(context, strips, [alphabet]);
+  // Prices and English words among another script are read better by a Latin reader.
+  const doubtful = own.filter(
+    (line) => line.confidence < 0.85 || lettersIn(line.text, alphabet.letters) === 0,
+  );
+  const again = doubtful.map(({ strip }) => strip);
+  const [english] = latinVariants(context.installed);
+  const isLatin = lettersIn('a', alphabet.letters) > 0;
+  const [others = []] = context.paddle
+    ? [await readWithPaddle(context, again)]
+    : isLatin
+      ? []
+      : await readWithTesseract(context, again, [english!]);
+  return own.map((line) => better(line, others[doubtful.indexOf(line)], alphabet));
+}
+
+export async function readLines(
+  context: Context,
+  strips: Strip[],
+  surveyed: Alphabet | undefined,
+  lang: string,
+): Promise<Line[]> {
+  if (!context.paddle) {
+    const variants = latinVariants(context.installed);
+    const latin = lang === AUTO && (!surveyed || surveyed.data === 'eng');
+    const alphabet = latin
+      ? (await bestAlphabet(context, sample(strips), variants))?.alphabet
+      : surveyed;
+    return readWithBoth(context, strips, alphabet ?? variants[0]!);
+  }
+  if (surveyed) return readWithBoth(context, strips, surveyed);
+
+  const lines = await readWithPaddle(context, strips);
+  // A bilingual sign's other script shows up as long lines that PP-OCR could not read.
+  const unread = lines
+    .filter((line) => !isSure(line) && line.strip.length > line.strip.thickness * 2)
+    .map(({ strip }) => strip);
+  const share = sum(unread.map(({ length }) => length)) / sum(strips.map(({ length }) => length));
+  if (lang !== AUTO || !(share > 0.15)) return lines;
+  const others = likelyAlphabets(context.installed).filter(({ inPaddle }) => !inPaddle);
+  const trial = await bestAlphabet(context, sample(unread).map(excerpt), others);
+  return trial && trial.score >= 0.5 ? readWithBoth(context, strips, trial.alphabet) : lines;
+}
