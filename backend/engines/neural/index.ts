@@ -4,6 +4,7 @@ import { backgroundJob, type Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
 import type { Log } from '@/backend/log';
+import { admitted } from './admission';
 import type { RunnableFiles } from './model-cache';
 import type { NeuralModel } from './model-config';
 import type { NeuralPart, NeuralRequest, Sentence } from './protocol';
@@ -33,10 +34,7 @@ const host = new EngineProcess<NeuralRequest, number, NeuralPart>({
 const loadedIds = new Set<number>();
 let nextId = 0;
 
-/** Work taken on, in characters for a pair model: a few seconds' worth on two cores. */
-const MAX_BACKLOG = 25_000;
 const COST_PER_CHARACTER = { t5: 1, marian: 1, m2m100: 8 };
-const backlog = { pro: 0, free: 0 };
 
 export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralEngine {
   const { log, ...model } = options;
@@ -89,29 +87,23 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
 
   async function send(waiting: Waiting[], job: Job) {
     const sentences = waiting.map(({ text, pair }) => ({ text, pair }));
-    const cost =
-      COST_PER_CHARACTER[model.architecture] *
-      sentences.reduce((sum, { text }) => sum + text.length, 0);
-    const tier = job.pro ? 'pro' : 'free';
-    // Pro goes first, so free work never stands in its way.
-    if (backlog.pro + (job.pro ? 0 : backlog.free) > MAX_BACKLOG) throw busy();
-    backlog[tier] += cost;
-    try {
-      const opened = await load();
-      if (opened.id !== id) throw busy();
-      await host.call({ kind: 'translate', ...opened, sentences }, job, ({ index, text }) => {
-        if (text !== undefined) waiting[index]?.resolve(text);
-        else
-          waiting[index]?.reject(
-            job.signal.reason ?? (opened.id === id ? translationFailed() : busy()),
-          );
+    const costs = sentences.map(({ text }) => text.length * COST_PER_CHARACTER[model.architecture]);
+    const cost = costs.reduce((sum, part) => sum + part);
+    const opened = await load();
+    if (opened.id !== id) throw busy();
+    const call = (admittedJob: Job, heard: (cost: number) => void) =>
+      host.call({ kind: 'translate', ...opened, sentences }, admittedJob, ({ index, text }) => {
+        heard(costs[index]!);
+        if (text !== undefined) return waiting[index]?.resolve(text);
+        const failure = opened.id === id ? translationFailed() : busy();
+        waiting[index]?.reject(admittedJob.signal.reason ?? failure);
       });
+    try {
+      await admitted(job, cost, call);
     } catch (error) {
       // A restarted process may find the files damaged. The next call then prepares them again.
       if (isUnloadable(error)) stop();
       throw error;
-    } finally {
-      backlog[tier] -= cost;
     }
   }
 
