@@ -50,7 +50,7 @@ export type PackManifest = z.infer<typeof packManifestSchema>;
 /** `phrases.json`: everyday English phrases, each with its translation. */
 export const phraseTableSchema = z.record(z.string(), z.string());
 
-/** The spec's record of a pack on this device. */
+/** The record of a pack on this device. */
 export interface OfflinePack {
   lang: string;
   sizeMb: number;
