@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -81,7 +82,11 @@ export async function openPaddle(folders: { detector: string; recognizer: string
   );
   const alphabet = ['', ...settings.PostProcess.character_dict, ' '];
 
+  // The lines that were sampled to find a photo's way up come back when all of it is read.
+  const readings = new Map<string, Reading>();
+
   async function findLines(photo: Pixels): Promise<Strip[]> {
+    readings.clear();
     const area = photo.width * photo.height;
     const scale = Math.min(
       3,
@@ -111,7 +116,7 @@ export async function openPaddle(folders: { detector: string; recognizer: string
     });
   }
 
-  async function readLine(line: Pixels): Promise<Reading> {
+  async function decodeLine(line: Pixels): Promise<Reading> {
     const { values, dims } = await recognize(toTensor(line, CENTRED));
     const [, steps = 0, classes = 0] = dims;
     if (classes !== alphabet.length) throw new Error('The alphabet does not fit the model');
@@ -131,6 +136,13 @@ export async function openPaddle(folders: { detector: string; recognizer: string
       previous = best;
     }
     return { text: text.trim(), confidence: count ? sum / count : 0 };
+  }
+
+  async function readLine(line: Pixels): Promise<Reading> {
+    const key = createHash('sha1').update(line.data).digest('base64');
+    const reading = readings.get(key) ?? (await decodeLine(line));
+    readings.set(key, reading);
+    return reading;
   }
 
   return { findLines, readLine };
