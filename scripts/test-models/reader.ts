@@ -13,6 +13,7 @@ import proto from 'onnx-proto';
 import { stringify } from 'yaml';
 import { PADDLE_DETECTOR, PADDLE_RECOGNIZER } from '@/backend/engines/models/registry';
 import { installSystemPackages, run } from '../commands';
+import '../setup/tesseract';
 
 // The tests draw their own photos, in every script.
 installSystemPackages(['fonts-noto-core', 'fonts-noto-cjk']);

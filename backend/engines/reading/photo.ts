@@ -22,12 +22,24 @@ sharp.unblock({
 });
 
 const unreadable = (message: string) => new Failure('unreadable_image', message);
+const damaged = () => unreadable('The image is damaged or cut short.');
+
+/** Lays a picture with transparency on white, or on grey if light letters would vanish there. */
+function flattened(data: Uint8Array, width: number, height: number): Promise<Buffer> {
+  let lightness = 0;
+  for (let at = 0; at < data.length; at += 4) lightness += (data[at + 1]! - 160) * data[at + 3]!;
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .flatten({ background: lightness > 0 ? '#707070' : 'white' })
+    .raw()
+    .toBuffer();
+}
 
 /** An upright, scaled copy, and the size of the upright original. */
 export async function openPhoto(file: Uint8Array) {
   if (file.length === 0) throw unreadable('The file is empty.');
   const image = sharp(file, { limitInputPixels: false, failOn: 'truncated' });
-  const { autoOrient: size, compression } = await image.metadata().catch(() => {
+  const { autoOrient: size, compression } = await image.metadata().catch((error: Error) => {
+    if (error.message.includes('corrupt header')) throw damaged();
     throw unreadable('The file is not a JPEG, PNG or WebP image.');
   });
   if (compression === 'hevc') throw unreadable('HEIC photos cannot be read here. Save it as JPEG.');
@@ -36,16 +48,17 @@ export async function openPhoto(file: Uint8Array) {
   }
   const { data, info } = await image
     .autoOrient()
-    .flatten({ background: 'white' })
     .resize(WORKING_SIDE, WORKING_SIDE, { fit: 'inside', withoutEnlargement: true })
     .toColourspace('srgb')
     .raw({ depth: 'uchar' })
     .toBuffer({ resolveWithObject: true })
     .catch(() => {
-      throw unreadable('The image is damaged or cut short.');
+      throw damaged();
     });
-  const pixels: Pixels = { data, width: info.width, height: info.height };
-  return { pixels, size, tooSmall: Math.min(info.width, info.height) < MIN_SIDE };
+  const { width, height, channels } = info;
+  const opaque = channels === 4 ? await flattened(data, width, height) : data;
+  const pixels: Pixels = { data: opaque, width, height };
+  return { pixels, size, tooSmall: Math.min(width, height) < MIN_SIDE };
 }
 
 export async function resized(pixels: Pixels, width: number, height: number): Promise<Pixels> {
