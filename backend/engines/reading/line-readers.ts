@@ -48,7 +48,7 @@ export async function readWithPaddle(
 }
 
 export async function readWithTesseract(
-  { tesseract, photo, signal }: Context,
+  { tesseract, paddle, photo, signal }: Context,
   strips: Strip[],
   alphabets: Alphabet[],
 ) {
@@ -57,6 +57,7 @@ export async function readWithTesseract(
     crops,
     alphabets.map(({ data }) => data),
     signal,
+    paddle !== undefined && alphabets.length === 1,
   );
   return readings.map((own) => withReadings(strips, own));
 }

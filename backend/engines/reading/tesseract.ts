@@ -54,7 +54,8 @@ export function openTesseract({ folder, gzip }: TesseractData) {
     await slot.worker.setParameters({
       tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
       tessedit_do_invert: '0',
-      preserve_interword_spaces: '1',
+      // Korean otherwise gets a space after each syllable; with it, Arabic loses some of its own.
+      preserve_interword_spaces: data === 'kor' ? '1' : '0',
       user_defined_dpi: '300',
       debug_file: '/dev/null',
     });
@@ -67,6 +68,7 @@ export function openTesseract({ folder, gzip }: TesseractData) {
     lines: Pixels[],
     alphabets: string[],
     signal: AbortSignal,
+    certainlyText: boolean,
   ): Promise<Reading[][]> {
     const files = lines.map(asInkOnPaper);
     const results = alphabets.map(() => [] as Reading[]);
@@ -82,7 +84,14 @@ export function openTesseract({ folder, gzip }: TesseractData) {
           const worker = await workerFor(slot, task.data);
           for (const index of task.share) {
             signal.throwIfAborted();
-            const { text, confidence } = (await worker.recognize(files[index]!)).data;
+            const recognize = async (settings = {}) =>
+              (await worker.recognize(files[index]!, settings)).data;
+            const first = await recognize();
+            // Tesseract's own layout step now and then finds nothing in a clear line.
+            const again = certainlyText && first.text.trim() === '';
+            const { text, confidence } = again
+              ? await recognize({ tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE })
+              : first;
             const clean = text
               .replace(/\s+/g, ' ')
               .replace(STRAY_SPACE, '')
