@@ -21,14 +21,19 @@ test.use({ timezoneId: NOON_ZONE });
 const storedUserId = (page) => page.evaluate(() => JSON.parse(localStorage.settings).value.userId);
 const isPro = async (page) => (await callAsUser(page, '/entitlement')).isPro;
 
-test('an account takes Pro to another phone, and signing out there leaves it', async ({
-  page,
-  browser,
-}) => {
+async function subscriberWithAccount(page) {
   const email = newEmail();
   await openPhone(page);
   await buy(page);
   await signIn(page, email, { creating: true });
+  return email;
+}
+
+test('an account takes Pro to another phone, and signing out there leaves it', async ({
+  page,
+  browser,
+}) => {
+  const email = await subscriberWithAccount(page);
   expect(await storedUserId(page)).toBe((await callAsUser(page, '/auth/me')).userId);
   await checkScreen(page, 'settings-pro');
 
@@ -128,10 +133,7 @@ test('deleting an account warns of its billing, and signs its other phones out',
   page,
   browser,
 }) => {
-  const email = newEmail();
-  await openPhone(page);
-  await buy(page);
-  await signIn(page, email, { creating: true });
+  const email = await subscriberWithAccount(page);
   const other = await secondPhone(browser);
   await signIn(other, email);
 
