@@ -1,13 +1,16 @@
 import { outlineOf, Unions, type Blob } from './blobs';
 import { findInk } from './ink';
 import { resized, type Pixels } from './photo';
-import { across, contains, padded, stripAt, tightStrip, type Strip } from './strip';
+import { contains, padded, stripAt, tightStrip, type Strip } from './strip';
 
 /** A fine pass for small print, and a coarse one where the strokes of a character run together. */
 const PASSES = [
   { side: 2_000, cell: 18, trims: true },
   { side: 700, cell: 12, trims: false },
 ];
+/** The directions tried for a photo's lines. Each line is then fitted within `ANGLE_REACH` degrees. */
+const ANGLES = [0, 10, -10, 20, -20, 30, -30, 90].map((degrees) => (degrees * Math.PI) / 180);
+const ANGLE_REACH = 21;
 const MIN_LETTER_HEIGHT = 7;
 const MAX_LINES = 300;
 
@@ -49,14 +52,21 @@ function cluster(boxes: Box[], reach: number, belong: (a: Box, b: Box, shared: n
   return unions.groups(sorted);
 }
 
+/** A blob's extent along, and across, a line at this angle. */
+function boxOf(blob: Blob, angle: number): Box {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  const box = { start: Infinity, end: -Infinity, top: Infinity, bottom: -Infinity, blobs: [blob] };
+  for (const [row, first, last] of blob.runs) {
+    box.start = Math.min(box.start, first * cos + row * sin);
+    box.end = Math.max(box.end, last * cos + row * sin);
+    box.top = Math.min(box.top, row * cos - Math.max(first * sin, last * sin));
+    box.bottom = Math.max(box.bottom, (row + 1) * cos - Math.min(first * sin, last * sin));
+  }
+  return box;
+}
+
 /** Chains of letter-like neighbours of about one height. */
-function chains(blobs: Blob[], sideways: boolean): Box[][] {
-  const boxes = blobs.map((blob) => {
-    const { left, right, top, bottom } = blob;
-    return sideways
-      ? { start: top, end: bottom, top: left, bottom: right, blobs: [blob] }
-      : { start: left, end: right, top, bottom, blobs: [blob] };
-  });
+function chains(boxes: Box[]): Box[][] {
   const letters = boxes.filter(
     (box) => heightOf(box) >= MIN_LETTER_HEIGHT && box.end - box.start < heightOf(box) * 7,
   );
@@ -67,25 +77,23 @@ function chains(blobs: Blob[], sideways: boolean): Box[][] {
 }
 
 /** Icons, frames and rules beside a line join its chain; they stand taller than its letters. */
-function withoutTallMarks(chain: Box[], turned: boolean): Box[][] {
+function withoutTallMarks(chain: Box[]): Box[][] {
   const heights = chain.map(heightOf).sort((a, b) => a - b);
   const limit = heights[Math.floor((heights.length - 1) * 0.75)]! * 1.45;
   // Many tall marks are whole characters among the parts of others.
   const tall = heights.filter((height) => height > limit).length;
   if (chain.length < 6 || tall === 0 || tall > 3) return [chain];
-  const letters = chain.filter((box) => heightOf(box) <= limit).flatMap(({ blobs }) => blobs);
-  return chains(letters, turned);
+  return chains(chain.filter((box) => heightOf(box) <= limit));
 }
 
-function toCandidate(box: Box, turned: boolean, scale: number): Candidate[] {
+function toCandidate(chain: Box[], angle: number, scale: number): Candidate[] {
+  const box = merged(chain);
   const { blobs } = box;
-  const heights = blobs.map((blob) => (turned ? blob.right - blob.left : blob.bottom - blob.top));
-  const letterHeight = Math.max(...heights);
+  const letterHeight = Math.max(...chain.map(heightOf));
   const long = box.end - box.start > letterHeight * 3;
   if (blobs.length < 2 && !long) return [];
   const points = blobs.flatMap((blob) => outlineOf(blob, 1 / scale, 1 / scale));
-  const fitted = long ? tightStrip(points) : stripAt(points, 0);
-  const strip = turned ? across(fitted) : fitted;
+  const strip = long ? tightStrip(points, angle, ANGLE_REACH) : stripAt(points, angle);
   const { length, thickness } = strip;
   const filled = blobs.reduce((sum, { area }) => sum + area, 0) / scale ** 2 / (length * thickness);
   const lineLike =
@@ -106,10 +114,18 @@ const isPartOf = (inner: Candidate, outer: Candidate) =>
     inner.strip.thickness > outer.strip.thickness * 0.75 ||
     inner.strip.length < outer.strip.length * 0.3);
 
+/** Letters of neighbouring lines line up too, but only a real line runs on, long and thin. */
+const meritOf = (found: Box[][]) =>
+  found.reduce((sum, chain) => {
+    const box = merged(chain);
+    return (
+      sum + Math.max(0, Math.min(chain.length, (2 * (box.end - box.start)) / heightOf(box)) - 4)
+    );
+  }, 0);
+
 /** Finds lines with no model: ink is what contrasts with its ground, and letters stand in rows. */
 export async function findInkLines(photo: Pixels): Promise<Strip[]> {
-  const level: Candidate[] = [];
-  const sideways: Candidate[] = [];
+  const inks: { blobs: Blob[]; scale: number; trims: boolean }[] = [];
   for (const { side, cell, trims } of PASSES) {
     const scale = Math.min(side / 1_000, side / Math.max(photo.width, photo.height));
     const copy = await resized(
@@ -117,24 +133,25 @@ export async function findInkLines(photo: Pixels): Promise<Strip[]> {
       Math.ceil(photo.width * scale),
       Math.ceil(photo.height * scale),
     );
-    for (const blobs of await findInk(copy, cell)) {
-      for (const turned of [false, true]) {
-        const found = chains(blobs, turned)
-          .flatMap((chain) => (trims ? withoutTallMarks(chain, turned) : [chain]))
-          .flatMap((chain) => toCandidate(merged(chain), turned, scale));
-        (turned ? sideways : level).push(...found);
-      }
-    }
+    for (const blobs of await findInk(copy, cell)) inks.push({ blobs, scale, trims });
   }
 
-  // Letters of neighbouring lines stand in columns too, but only a real line runs on for long.
-  const merit = (lines: Candidate[]) =>
-    lines.reduce(
-      (sum, { strip, letters }) =>
-        sum + Math.max(0, Math.min(letters, (2 * strip.length) / strip.thickness) - 4),
-      0,
+  const trials = ANGLES.map((angle) => {
+    const found = inks.flatMap(({ blobs, scale, trims }) =>
+      chains(blobs.map((blob) => boxOf(blob, angle)))
+        .flatMap((chain) => (trims ? withoutTallMarks(chain) : [chain]))
+        .map((chain) => ({ chain, scale })),
     );
-  const lines = merit(sideways) > merit(level) * 1.2 ? sideways : level;
+    return {
+      angle,
+      found,
+      merit: meritOf(found.map(({ chain }) => chain)) * (angle === 0 ? 1.2 : 1),
+    };
+  });
+  const { angle, found } = trials.reduce((best, trial) =>
+    trial.merit > best.merit ? trial : best,
+  );
+  const lines = found.flatMap(({ chain, scale }) => toCandidate(chain, angle, scale));
 
   const kept: Candidate[] = [];
   for (const line of lines.sort((a, b) => b.strip.length - a.strip.length)) {

@@ -76,12 +76,12 @@ export function stripAt(points: Point[], angle: number): Strip {
   };
 }
 
-/** The smallest rectangle round the points, within 45 degrees of level, to a quarter degree. */
-export function tightStrip(points: Point[]): Strip {
+/** The smallest rectangle round the points, within `within` degrees of `angle`, to a quarter degree. */
+export function tightStrip(points: Point[], angle = 0, within = 45): Strip {
   const area = (strip: Strip) => strip.length * strip.thickness;
-  let best = stripAt(points, 0);
+  let best = stripAt(points, angle);
   for (const [step, reach] of [
-    [3, 45],
+    [3, within],
     [0.25, 2],
   ] as const) {
     const around = best.angle;

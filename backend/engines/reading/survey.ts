@@ -93,9 +93,8 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
       const score = (trial?.score ?? 0) * way.favour;
       const heading = way.heading - (trial?.alphabet.columns ? QUARTER_TURN : 0);
       if (score > best.score) best = { heading, alphabet: trial?.alphabet, score };
-      if (best.score >= enough) return best;
+      if (best.score >= enough * way.favour) return best;
     }
-    if (way.heading === 0 && best.score >= enough / 2) break;
   }
   return best;
 }
