@@ -5,6 +5,7 @@ export const { t, useT } = defineStrings('history', {
   recent: 'Recent translations',
   seeAll: 'See all',
   empty: 'Your translations will appear here.',
+  noEarlier: 'Earlier translations will appear here.',
   clearAll: 'Clear all',
   clearTitle: 'Clear your history?',
   clearBody: 'Every past translation is deleted from this device. Your phrasebook is kept.',

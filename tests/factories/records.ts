@@ -1,7 +1,7 @@
 const START = Date.UTC(2027, 0, 1);
 
 /** Later numbers are newer. */
-export const historyItem = (number, fields = {}) => ({
+export const historyItem = (number: number, fields = {}) => ({
   id: `item-${number}`,
   mode: 'text',
   sourceLang: 'en',
@@ -15,7 +15,7 @@ export const historyItem = (number, fields = {}) => ({
   ...fields,
 });
 
-export function bookmark(number, fields = {}) {
+export function bookmark(number: number, fields = {}) {
   const { sourceLang, targetLang, sourceText, translatedText, createdAt } = historyItem(number);
   const phrase = { sourceLang, targetLang, sourceText, translatedText };
   return { ...phrase, id: `bookmark-${number}`, historyId: null, note: '', createdAt, ...fields };

@@ -16,6 +16,10 @@ const timeFormat = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
+/** With no-break spaces, so that it wraps as a whole. */
+const timeOf = ({ createdAt }: HistoryItem) =>
+  timeFormat.format(new Date(createdAt)).replace(/ /g, '\u00a0');
+
 function remove(item: HistoryItem) {
   void deleteHistoryItem(item);
   showToast(t('deleted'), { label: common('undo'), onPress: () => void saveHistoryItem(item) });
@@ -43,7 +47,7 @@ export function HistoryCard(props: {
     <PhraseCard
       phrase={item}
       icon={MODE_ICONS[item.mode]}
-      caption={brief ? pair : `${pair} · ${timeFormat.format(new Date(item.createdAt))}`}
+      caption={brief ? pair : `${pair} · ${timeOf(item)}`}
       onPress={() => onOpen(item)}
       testID={brief ? 'recent-item' : 'history-item'}
       actions={

@@ -32,9 +32,9 @@ export function RecentTranslations({ exceptId }: { exceptId?: string | null }) {
           testID="open-history"
         />
       </View>
-      {items.length === 0 && (
+      {recent.length === 0 && (
         <Text variant="small" color="secondary">
-          {t('empty')}
+          {t(items.length === 0 ? 'empty' : 'noEarlier')}
         </Text>
       )}
       {recent.map((item) => (

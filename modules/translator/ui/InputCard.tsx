@@ -116,7 +116,6 @@ export function InputCard() {
           styles.input,
           length > TALL_FROM_CHARS && styles.tall,
           !!lang && isRightToLeft(lang) && styles.rightToLeft,
-          excess > 0 && { color: colors.danger },
         ]}
       />
       {excess > 0 && (

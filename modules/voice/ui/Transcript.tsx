@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Bubble } from '@/components/Bubble';
 import { Card, NoteCard } from '@/components/Card';
@@ -26,7 +27,11 @@ function Turns({ recording }: { recording: Recording }) {
                 {result.translatedText}
               </Text>
             )}
-            {result && <SpeakButton text={result.translatedText} lang={target} onBlue={own} />}
+            {result && (
+              <View style={styles.speak}>
+                <SpeakButton text={result.translatedText} lang={target} onBlue={own} />
+              </View>
+            )}
           </Bubble>
         );
       })}
@@ -87,3 +92,5 @@ export function Transcript({ recording }: { recording: Recording }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ speak: { alignSelf: 'flex-end' } });
