@@ -9,7 +9,8 @@ import { polishSpanish } from './senses';
 
 /** Enough to keep every stage of a pipeline busy, and few enough for Pro to overtake. */
 const IN_FLIGHT = 16;
-const MAX_WAITING = 20_000;
+/** A few seconds' worth, and more than the sentences of one full text or photo. */
+const MAX_WAITING = 2_500;
 
 export interface Apertium extends SentenceEngine {
   /** The installed pairs, and those through one other language. */
@@ -33,7 +34,8 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
   async function translate(sentence: string, { source, target }: Pair, job: Job) {
     const chain = chains.find((one) => one.source === source && one.target === target);
     if (!chain) throw new Failure('unsupported_language', 'This pair is not installed.');
-    if (queue.size >= MAX_WAITING) throw busy();
+    // Pro goes first, so free work is refused long before it can take Pro's places.
+    if (queue.size >= MAX_WAITING * (job.pro ? 2 : 1)) throw busy();
     const stopsBefore = stops;
     async function step(mode: Mode, text: string) {
       job.signal.throwIfAborted();
