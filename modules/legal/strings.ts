@@ -27,7 +27,7 @@ export const { useT } = defineStrings('legal', {
     'Your history, phrasebook, tutor chats, settings and offline packs. "Delete all data" in Settings removes history, phrasebook, chats and packs.',
   sent: 'What is sent to the server',
   sentBody:
-    'The text that you translate and your messages to the tutor, so that they can be answered. They are neither stored nor logged there. On a phone, a photo is read on the device, and is sent only when you agree to it. In a browser, the server reads it. Photos are not stored either.',
+    'The text that you translate and your messages to the tutor, so that they can be answered. They are neither stored nor logged there. A tutor chat stays in the server’s memory for 10 minutes after its last turn. On a phone, a photo is read on the device, and is sent only when you agree to it. In a browser, the server reads it. Photos are not stored either.',
   speech: 'Speech and the keyboard',
   speechBody:
     'Speech is turned into text by your phone or browser, whose maker may process the audio. The keyboard sends text only when you tap its translate key.',
