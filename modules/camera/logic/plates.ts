@@ -17,7 +17,7 @@ export interface Plate extends Pick<SetText, 'lines' | 'fontSize' | 'cut'> {
 /** As a share of the photo's long side: still legible at the closest zoom. */
 const SMALLEST_TYPE = 1 / 200;
 /** As shares of the print's size: how far type shrinks before its plate may spread further. */
-const SHRINK_IN_COVER = 0.8;
+const SHRINK_IN_COVER = 0.75;
 const SHRINK_ON_GROUND = 0.42;
 const SHRINK_IN_ROOM = 0.25;
 
@@ -84,7 +84,15 @@ function place(slot: Slot, text: SetText, limits: Bounds): Plate {
 
 /** Stays on the print if it can, then spreads over plain ground, then over whatever is free. */
 function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
-  const { cover, room, fontSize } = slot;
+  const { room, fontSize } = slot;
+  // Print without descenders has a low cover, and must not get smaller type for it.
+  const [top, bottom] = stretch(
+    [slot.cover.top, slot.cover.bottom],
+    [room.top, room.bottom],
+    fontSize * LEADING,
+    0.5,
+  );
+  const cover = { ...slot.cover, top, bottom };
   function within(limits: Bounds, from: number, to: number) {
     const text = fitText(units, spaceIn(slot, limits), from, Math.max(to, least));
     return text && place(slot, text, limits);
@@ -96,7 +104,7 @@ function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
   if (onPrint) return onPrint;
   const ground = slot.findGround();
   return (
-    within({ ...ground, top: cover.top, bottom: cover.bottom }, smaller, 0.7 * largest) ??
+    within({ ...ground, top, bottom }, smaller, 0.66 * largest) ??
     within(ground, smaller, smallest) ??
     within(room, smallest, least)
   );

@@ -12,6 +12,7 @@ import type { Plate } from '../logic/plates';
 /** Smaller type is laid out at this size and scaled down, so that it is sharp once zoomed into. */
 const LAYOUT_FONT_SIZE = 16;
 const PLATE_RADIUS = 4;
+const CUT_MARK = 6;
 const SELF_ALIGNMENT = { left: 'flex-start', center: 'center', right: 'flex-end' } as const;
 
 /** The view of a box, laid out `enlarged` times too big and scaled back. */
@@ -70,7 +71,6 @@ function PlateFace({ plate, scale, lang }: { plate: Plate; scale: number; lang: 
       >
         {lines.join('\n')}
       </Text>
-      {plate.cut && <View testID="cut-mark" style={styles.cutMark} />}
     </>
   );
 }
@@ -107,6 +107,9 @@ export const BlockView = memo(function BlockView(props: BlockViewProps) {
       ]}
     >
       {plate && <PlateFace plate={plate} scale={fit * enlarged} lang={lang} />}
+      {plate?.cut && (
+        <View testID="cut-mark" style={[styles.cutMark, { width: CUT_MARK * enlarged }]} />
+      )}
       {selected && (
         <View style={[StyleSheet.absoluteFill, styles.selected, { borderWidth: 1.5 * enlarged }]} />
       )}
@@ -124,8 +127,7 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     top: 0,
     right: 0,
-    width: 8,
-    height: 8,
+    aspectRatio: 1,
     borderRadius: radius.full,
     borderWidth: 1,
     borderColor: colors.white,

@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -25,6 +25,9 @@ import { CameraFrame } from './CameraFrame';
 
 /** expo-camera's zoom runs from 0 to 1; doubling the fingers' spread moves it this far. */
 const ZOOM_PER_DOUBLING = 0.15;
+
+/** expo-camera mirrors a webcam as for a selfie, which makes print unreadable. */
+const UNMIRRORED = 'video { transform: none !important }';
 
 /** Asks once, and looks again whenever the user may have been to Settings. */
 function useCameraAccess(): 'unknown' | 'granted' | 'denied' {
@@ -128,6 +131,7 @@ export function Viewfinder({
   const preview = access === 'granted' && focused && (
     <GestureDetector gesture={pinch}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {Platform.OS === 'web' && <style>{UNMIRRORED}</style>}
         <CameraView
           ref={camera}
           facing="back"
