@@ -9,7 +9,7 @@ type Near = (box: Box, sideways?: number, upAndDown?: number) => Piece[];
 
 /** In line heights: how far a price may stand from its dish, and how far off its row. */
 const MAX_DISTANCE = 45;
-const MAX_OFFSET = 1.1;
+const MAX_OFFSET = 0.9;
 
 interface Candidate {
   dish: Piece;
@@ -78,7 +78,9 @@ function matchColumn(column: Piece[], side: 1 | -1, near: Near): Match[] {
         (match) => match.candidate.dish !== candidate.dish && match.depth < depth,
       );
       const drift = Math.abs(candidate.offset - (previous?.candidate.offset ?? candidate.offset));
-      const worth = 1 - 0.35 * Math.abs(candidate.offset) - 0.3 * clamp(drift, 0, 1);
+      // A whole row's offset is worth nothing, or one unread dish would shift all the prices after it.
+      const offset = Math.abs(candidate.offset);
+      const worth = 1 - 0.2 * offset - 3 * Math.max(0, offset - 0.65) - 0.3 * clamp(drift, 0, 1);
       return { price, candidate, depth, score: worth + (previous?.score ?? 0), previous };
     });
     recent = [...recent, ...matches].sort((a, b) => b.score - a.score).slice(0, 12);
@@ -130,8 +132,8 @@ export function tiePrices(pieces: Piece[], rightToLeft: boolean): PriceTies {
     const dish = dishAbove(price, near);
     return dish ? [[price, dish] as const] : [];
   });
-  // Beside a second column, a price under its dish also finds a row to its left, by chance.
+  // A price may lie under a line, or beside one, by chance. The menu's usual way decides.
   if (new Set(under.map(([, dish]) => dish)).size > dishesIn(ties))
     return new Map([...ties, ...under]);
-  return new Map([...under, ...ties]);
+  return ties;
 }

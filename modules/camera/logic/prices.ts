@@ -63,7 +63,8 @@ export function splitAtPrices(text: string, inPriceList: boolean): Span[] {
     const plain = isBareNumber(price)
       ? endsItem && (/[.·…_]{2} ?$/.test(before) || isLikelyPrice(price, before, inPriceList))
       : endsItem || startsAnother;
-    if (!plain || !isPrice(price) || endsInLinkWord(before.trim())) continue;
+    const inBrackets = /[(（][^)）]*$/.test(before);
+    if (!plain || inBrackets || !isPrice(price) || endsInLinkWord(before.trim())) continue;
     add(done, index);
     done = index + price.length;
     add(index, done);

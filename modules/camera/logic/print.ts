@@ -89,7 +89,7 @@ const BLACK = 0;
 /** As a sum over the three channels: anything further from the ground is not light and shade. */
 export const OTHER_COLOUR = 70;
 
-/** The ink is what differs most from the usual colour, and the ground what is left along the edges. */
+/** The ink is what differs most from the usual colour, and the ground what differs most from the ink. */
 export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
   const inThirds = (heights: number[]) =>
     [
@@ -98,18 +98,13 @@ export function examinePrint(lines: Box[], colourAt: ColourAt): Print {
       sampleThird(lines, 2, heights, colourAt),
     ] as const;
   const [start, middle, end] = inThirds(EDGES);
-  const edges = start.concat(middle, end);
   const inside = ([] as Sample[]).concat(...inThirds(INSIDE));
-  const blurredInk = meanOfRanks(
-    inside,
-    meanOfRanks(edges.concat(inside), BLACK, 0.45, 0.55),
-    0.9,
-    0.98,
-  );
+  const all = inside.concat(start, middle, end);
+  const blurredInk = meanOfRanks(inside, meanOfRanks(all, BLACK, 0.45, 0.55), 0.9, 0.98);
 
   // Thin strokes and rules blur into their ground: the true ground and ink lie further apart.
-  const groundOf = (samples: Sample[]) => meanOfRanks(samples, blurredInk, 0.6, 0.85);
-  const surface = groundOf(edges);
+  const groundOf = (samples: Sample[]) => meanOfRanks(samples, blurredInk, 0.64, 0.76);
+  const surface = groundOf(all);
   const local = (samples: Sample[]) => {
     const ground = groundOf(samples);
     return toRgb(difference(ground, surface) < OTHER_COLOUR ? ground : surface);

@@ -82,6 +82,14 @@ describe('prices', () => {
     expect(textsOf([...dishes, ...prices])).toEqual(MENU_ROWS);
   });
 
+  test('a dish or a price that was not read does not shift the rows after it', () => {
+    const dishes = stack(['Pollo', 'Sopa', 'Flan', 'Helado'], 100, 134, { pitch: 34 });
+    const prices = stack(['9,00', '8,00', '7,00', '6,00'], 500, 100, { pitch: 34 });
+    expect(textsOf([...dishes, ...prices])).toEqual(
+      expect.arrayContaining(['9,00', 'Pollo  8,00', 'Sopa  7,00', 'Flan  6,00', 'Helado']),
+    );
+  });
+
   test('a description stays under its dish, and gets no price', () => {
     const lines = [0, 1].flatMap((index) => [
       line(DISHES[index][0], 100, 100 + 90 * index),
