@@ -54,14 +54,18 @@ test('a swipe deletes a phrase, and Undo brings it back', async ({ page }) => {
   await openWithRecords(page, '/phrasebook');
   const phrases = page.getByTestId('phrase').filter({ visible: true });
   await expect(phrases).toHaveCount(2);
+  // A search makes the list reuse its rows for other phrases.
+  await page.getByTestId('phrase-search').fill('station');
+  await expect(phrases).toHaveText([/station/]);
   await phrases.first().hover({ position: { x: 280, y: 20 } });
   const { y } = await phrases.first().boundingBox();
   await page.mouse.down();
   await page.mouse.move(30, y + 20, { steps: 12 });
   await page.mouse.up();
-  await expect(phrases).toHaveText([/station/]);
+  await expect.poll(() => storedRecords(page, 'bookmark')).toMatchObject([BILL]);
   await page.getByTestId('toast-action').click();
-  await expect(phrases).toHaveCount(2);
+  await phrases.click();
+  await expect(page.getByTestId('saved-translation')).toHaveText(STATION.translatedText);
   await expect.poll(() => storedRecords(page, 'bookmark')).toHaveLength(2);
 });
 

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/Icon';
@@ -20,13 +20,17 @@ export function BookmarkRow({
   const styles = useStyles();
   // In a browser the release that ends a swipe is also a click.
   const swiping = useRef(false);
+  // The list reuses rows, so one that was swiped away must start again closed.
+  const [swipes, setSwipes] = useState(0);
   function remove() {
+    swiping.current = false;
+    setSwipes((count) => count + 1);
     void useBookmarks.remove([bookmark]);
     offerBookmarkBack(bookmark);
   }
   return (
     <Swipeable
-      key={bookmark.id}
+      key={swipes}
       rightThreshold={DELETE_AFTER_PX}
       onSwipeableOpenStartDrag={() => (swiping.current = true)}
       onSwipeableClose={() => (swiping.current = false)}

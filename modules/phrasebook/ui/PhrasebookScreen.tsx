@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { space } from '@/lib/theme';
 import { AdBanner } from '@/modules/ads';
+import type { Bookmark } from '@/schemas/records';
 import { useBookmarks } from '@/state/bookmarks';
 import { phrasebookEntries, prepareSearch } from '../logic/entries';
 import { useT } from '../strings';
@@ -22,7 +23,17 @@ export function PhrasebookScreen() {
   const [query, setQuery] = useState('');
   const [openedId, setOpenedId] = useState<string | null>(null);
   const entries = useMemo(() => phrasebookEntries(items, query), [items, query]);
-  const opened = items.find(({ id }) => id === openedId);
+  const opened = openedId === null ? undefined : items.find(({ id }) => id === openedId);
+  // Stable, so that typing redraws only the rows that changed.
+  const renderEntry = useCallback(
+    ({ item }: { item: string | Bookmark }) =>
+      typeof item === 'string' ? (
+        <SectionLabel>{item}</SectionLabel>
+      ) : (
+        <BookmarkRow bookmark={item} onOpen={({ id }) => setOpenedId(id)} />
+      ),
+    [],
+  );
 
   useEffect(() => void useBookmarks.load(), []);
   useEffect(() => {
@@ -54,13 +65,7 @@ export function PhrasebookScreen() {
                 {t('noMatch', { query })}
               </Text>
             }
-            renderItem={({ item }) =>
-              typeof item === 'string' ? (
-                <SectionLabel>{item}</SectionLabel>
-              ) : (
-                <BookmarkRow bookmark={item} onOpen={({ id }) => setOpenedId(id)} />
-              )
-            }
+            renderItem={renderEntry}
           />
         </>
       )}
