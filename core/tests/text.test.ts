@@ -194,3 +194,18 @@ test('any line is the sum of its sentences, and cleaning twice changes nothing',
     ),
     SEED,
   ));
+
+test('English answered with other English is a failure, but a name may pass through', async () => {
+  const answering = (text, answer) =>
+    translateText(text, { source: 'en', target: 'fr' }, async () => answer);
+  await assert.rejects(
+    answering('The room is very quiet.', 'The hotel is very clean and the staff is friendly.'),
+    TranslationRejected,
+  );
+  assert.equal(
+    await answering('The Lord of the Rings', 'The Lord of the Rings'),
+    'The Lord of the Rings',
+  );
+  const titled = 'Il a lu The Lord of the Rings.';
+  assert.equal(await answering('He read The Lord of the Rings.', titled), titled);
+});

@@ -19,7 +19,7 @@ export async function translateText(
     const answer = answers.get(sentence) ?? translateSentence(sentence);
     answers.set(sentence, answer);
     const output = (await answer).replace(/\s+/g, ' ').trim();
-    requirePlausible(sentence, output);
+    requirePlausible(sentence, output, pair);
     return output;
   }
   const translate = (sentence: string) =>
