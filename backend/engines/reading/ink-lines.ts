@@ -77,13 +77,14 @@ function chains(boxes: Box[]): Box[][] {
 }
 
 /** Icons, frames and rules beside a line join its chain; they stand taller than its letters. */
-function withoutTallMarks(chain: Box[]): Box[][] {
+function withAndWithoutTallMarks(chain: Box[]): Box[][] {
   const heights = chain.map(heightOf).sort((a, b) => a - b);
   const limit = heights[Math.floor((heights.length - 1) * 0.75)]! * 1.45;
   // Many tall marks are whole characters among the parts of others.
   const tall = heights.filter((height) => height > limit).length;
   if (chain.length < 6 || tall === 0 || tall > 3) return [chain];
-  return chains(chain.filter((box) => heightOf(box) <= limit));
+  // They may yet be letters, so the whole chain is tried too.
+  return [chain, ...chains(chain.filter((box) => heightOf(box) <= limit))];
 }
 
 function toCandidate(chain: Box[], angle: number, scale: number): Candidate[] {
@@ -139,7 +140,7 @@ export async function findInkLines(photo: Pixels): Promise<Strip[]> {
   const trials = ANGLES.map((angle) => {
     const found = inks.flatMap(({ blobs, scale, trims }) =>
       chains(blobs.map((blob) => boxOf(blob, angle)))
-        .flatMap((chain) => (trims ? withoutTallMarks(chain) : [chain]))
+        .flatMap((chain) => (trims ? withAndWithoutTallMarks(chain) : [chain]))
         .map((chain) => ({ chain, scale })),
     );
     return {

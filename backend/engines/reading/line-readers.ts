@@ -1,7 +1,7 @@
 import type { Alphabet } from './alphabets';
 import { LINE_HEIGHT, type Paddle, type Reading } from './paddle';
 import type { Pixels } from './photo';
-import { crop, type Strip } from './strip';
+import { crop, padded, type Strip } from './strip';
 import type { TesseractPool } from './tesseract';
 import { weightOf, type Line } from './trust';
 
@@ -52,7 +52,11 @@ export async function readWithTesseract(
   strips: Strip[],
   alphabets: Alphabet[],
 ) {
-  const crops = strips.map((strip) => crop(photo, strip, LINE_HEIGHT));
+  // Thai's marks stand clear of its letters, outside a line that was found without a model.
+  const room = !paddle && alphabets.every(({ data }) => data === 'tha') ? 0.2 : 0;
+  const crops = strips.map((strip) =>
+    crop(photo, padded(strip, 0, strip.thickness * room), LINE_HEIGHT),
+  );
   const readings = await tesseract.read(
     crops,
     alphabets.map(({ data }) => data),
