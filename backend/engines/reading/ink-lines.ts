@@ -87,6 +87,19 @@ function withAndWithoutTallMarks(chain: Box[]): Box[][] {
   return [chain, ...chains(chain.filter((box) => heightOf(box) <= limit))];
 }
 
+/** A character made of flat strokes breaks a chain. The pieces are in line, and close. */
+function rejoined(found: Box[][]): Box[][] {
+  const chainOf = new Map(
+    found.filter(({ length }) => length > 1).map((chain) => [merged(chain), chain]),
+  );
+  const groups = cluster([...chainOf.keys()], 1.5, (a, b, shared) => {
+    const high = Math.max(heightOf(a), heightOf(b));
+    return shared > high * 0.7 && b.start - a.end < high * 1.2;
+  });
+  const joined = groups.filter(({ length }) => length > 1);
+  return [...found, ...joined.map((group) => group.flatMap((box) => chainOf.get(box) ?? []))];
+}
+
 function toCandidate(chain: Box[], angle: number, scale: number): Candidate[] {
   const box = merged(chain);
   const { blobs } = box;
@@ -139,7 +152,7 @@ export async function findInkLines(photo: Pixels): Promise<Strip[]> {
 
   const trials = ANGLES.map((angle) => {
     const found = inks.flatMap(({ blobs, scale, trims }) =>
-      chains(blobs.map((blob) => boxOf(blob, angle)))
+      rejoined(chains(blobs.map((blob) => boxOf(blob, angle))))
         .flatMap((chain) => (trims ? withAndWithoutTallMarks(chain) : [chain]))
         .map((chain) => ({ chain, scale })),
     );

@@ -49,8 +49,8 @@ const SIGNS = [
     ['مرحبا بكم في المطعم', 'ممنوع التدخين هنا', 'مفتوح من الصباح إلى المساء'],
   ],
 ];
-/** Alone, it mistakes French accents for Spanish, and splits Korean lines. */
-const BEYOND_TESSERACT = { fr: ['auto'], ko: ['ko', 'auto'] };
+/** Alone, it mistakes French accents for Spanish. */
+const BEYOND_TESSERACT = { fr: ['auto'] };
 const COLUMNS = ['本日のおすすめ料理', '季節の野菜と魚', 'ご来店ありがとう'];
 
 for (const engine of ENGINES) {
