@@ -1,4 +1,4 @@
-export { cluesIn, hasProfile } from './clues';
+export { cluesIn } from './clues';
 export { likeliest } from './likeliest';
 export { detectLanguage } from './offline';
 export { sampleOf, type Sample } from './scripts';

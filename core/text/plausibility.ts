@@ -1,4 +1,4 @@
-import { cluesIn, hasProfile } from '@/core/detection';
+import { cluesIn, hasProfile } from '@/core/detection/clues';
 import { weightOf } from './clean';
 
 /** The engine answered, but not with a translation. */
