@@ -111,6 +111,7 @@ test('plates stay on their text when the phone turns, and through zoom and pan',
   await page.mouse.wheel(0, -500);
   await expect.poll(async () => (await place()).width / fitted.width).toBeGreaterThan(3);
   const zoomed = await place();
+  await page.mouse.move(400, 220);
   await page.mouse.down();
   await page.mouse.move(300, 120, { steps: 10 });
   await page.mouse.up();
