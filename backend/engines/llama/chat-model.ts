@@ -21,6 +21,8 @@ export async function openChatModel({ file, contextSize, slots }: LlamaOptions) 
     threads: Math.max(1, Math.floor(availableParallelism() / 2)),
     // Without it a model with sliding attention, such as Gemma, rereads a long chat every turn.
     swaFullCache: true,
+    // On a CPU it goes through a short turn's tokens one by one, which is slow late in a chat.
+    flashAttention: false,
   });
   /** Least recently used first. The parent never sends more calls than there are slots. */
   const free: Slot[] = Array.from({ length: slots }, () => ({

@@ -1,7 +1,8 @@
 import { weightOf } from '@/core/text';
 import { TUTOR_CONTEXT_MESSAGES, type Turn } from '@/schemas/tutor';
 
-const MAX_TURNS = 2 * TUTOR_CONTEXT_MESSAGES;
+/** Each further message slows a reply, and each fewer makes reading ahead more frequent. */
+const MAX_TURNS = 48;
 /** About two thirds of the model's context. */
 const MAX_WEIGHT = 18_000;
 const FORGET_MS = 10 * 60_000;
@@ -10,7 +11,7 @@ const same = (a: Turn, b?: Turn) => a.role === b?.role && a.text === b.text;
 
 /**
  * llama.cpp skips only the unchanged start of a prompt, so a window that slid each turn would be
- * read whole each turn. Here its start stays put while it grows from 30 messages to 60; then the
+ * read whole each turn. Here its start stays put while it grows from 30 messages to 48; then the
  * last 30 are read ahead, while the learner reads the reply.
  */
 export function createThreads() {

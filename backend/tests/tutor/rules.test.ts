@@ -67,7 +67,7 @@ test('every turn of a long chat continues a prompt that the model has already re
     const prompt = await threads.recall('learner', chat.slice(-30));
     assert.deepEqual(prompt.slice(0, -1), read);
     assert.deepEqual(prompt.slice(-30), chat.slice(-30));
-    assert.ok(prompt.length <= 61);
+    assert.ok(prompt.length <= 48);
     chat.push({ role: 'tutor', text: `answer ${turn}` });
     read = [...prompt, chat.at(-1)];
     threads.remember('learner', read, async (kept) => (read = kept));
