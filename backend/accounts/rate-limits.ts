@@ -32,8 +32,8 @@ export function createRateLimits(db: Database, config: Config, secret: string) {
     const keyOf = (subject: string) =>
       createHmac('sha256', secret).update(subject).digest('base64url');
     return {
-      take: (subject: string) =>
-        limiter.consume(keyOf(subject)).catch((reason: unknown) => {
+      take: (subject: string, amount = 1) =>
+        limiter.consume(keyOf(subject), amount).catch((reason: unknown) => {
           if (!(reason instanceof RateLimiterRes)) throw reason;
           const retryAfterSeconds = reason.msBeforeNext / 1000;
           const wait = `Try again in ${Math.ceil(retryAfterSeconds / 60)} min.`;
@@ -46,10 +46,13 @@ export function createRateLimits(db: Database, config: Config, secret: string) {
   const installs = hourly('install', config.INSTALLS_PER_HOUR, 'Too many new installs from here.');
   const signIns = hourly('sign-in', config.SIGN_INS_PER_HOUR, 'Too many sign-ins from here.');
   const guesses = hourly('password', config.WRONG_PASSWORDS_PER_HOUR, 'Too many wrong passwords.');
+  const packs = hourly('pack', config.PACK_MB_PER_HOUR, 'Too many pack downloads from here.');
 
   return {
     install: (c: Context) => installs.take(networkOf(c, config.TRUSTED_PROXIES)),
     signIn: (c: Context) => signIns.take(networkOf(c, config.TRUSTED_PROXIES)),
+    packBytes: (c: Context, bytes: number) =>
+      packs.take(networkOf(c, config.TRUSTED_PROXIES), Math.ceil(bytes / 2 ** 20)),
     /** Taken before the check, so that guesses sent together cannot pass the limit. */
     async password<Result>(email: string, check: () => Promise<Result>): Promise<Result> {
       await guesses.take(email);

@@ -22,6 +22,7 @@ export const accountSettings = {
   INSTALLS_PER_HOUR: perHour(1_000).describe('New identities from one address'),
   SIGN_INS_PER_HOUR: perHour(600).describe('Sign-ins and sign-ups from one address'),
   WRONG_PASSWORDS_PER_HOUR: perHour(20).describe('Wrong passwords for one email address'),
+  PACK_MB_PER_HOUR: perHour(20_000).describe('Megabytes of offline packs sent to one address'),
   APP_ID: z.string().default('com.translatoraitutor.app').describe("The app's bundle id"),
   APP_STORE_ROOT_CERTIFICATE: z
     .string()

@@ -6,7 +6,7 @@ import { Failure } from '@/backend/failure';
 import type { Services } from '@/backend/services';
 import { findLanguage } from '@/schemas/languages';
 
-export function packRoutes({ packs }: Services) {
+export function packRoutes({ packs, accounts: { limits } }: Services) {
   function packFor(tag: string) {
     const language = findLanguage(tag);
     if (!language) throw new Failure('not_found', 'There is no such offline pack.');
@@ -33,6 +33,7 @@ export function packRoutes({ packs }: Services) {
 
       const range = ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1 && ranges[0];
       const { start, end } = range || { start: 0, end: size - 1 };
+      if (c.req.method === 'GET') await limits.packBytes(c, end + 1 - start);
       // It opens no file until it is read, so a HEAD request leaves none open.
       const body = ReadableStream.from(readPack(pack, start, end + 1)) as globalThis.ReadableStream;
       return c.body(body, range ? 206 : 200, {

@@ -2,10 +2,9 @@ import type * as z from 'zod';
 import { utcOffset } from '@/lib/clock';
 import { useConnection } from '@/lib/connection';
 import { errorReplySchema } from '@/schemas/errors';
+import { SILENCE_TIMEOUT_MS } from '@/schemas/limits';
 import { ApiError } from './api-error';
 import { backendUrl } from './backend-url';
-
-export const SILENCE_TIMEOUT_MS = 8_000;
 
 export interface Call<Reply, Part = never> {
   /** GET without a body and POST with one, unless given. */

@@ -20,6 +20,7 @@ export const { useT } = defineStrings('packs', {
   storage: 'Free some space, then retry.',
   appTooOld: 'Update the app to use this pack.',
   server: 'The server cannot provide it now.',
+  crowded: 'Too many downloads from this network. Retry in an hour.',
   interrupted: 'Retry to pick up where it stopped.',
   download: 'Download {{language}}',
   update: 'Update {{language}}',

@@ -136,3 +136,19 @@ test('a default pack is downloaded on first need, and translates both ways', asy
     'The hotel is closed.',
   );
 });
+
+test('one address downloads only so much in an hour', async (t) => {
+  const limited = await startTestBackend({ PACK_MB_PER_HOUR: '3' });
+  t.after(() => limited.close());
+  t.mock.method(limited.services.packs, 'open', backend.services.packs.open);
+  const ask = (method, megabytes) =>
+    fetch(`${limited.url}/packs/fr`, {
+      method,
+      headers: { Range: `bytes=0-${megabytes * 2 ** 20 - 1}` },
+    });
+  assert.equal((await ask('HEAD', 9)).status, 206);
+  assert.equal((await (await ask('GET', 2)).arrayBuffer()).byteLength, 2 * 2 ** 20);
+  const refused = await ask('GET', 2);
+  assert.deepEqual([refused.status, (await refused.json()).error.code], [429, 'rate_limited']);
+  assert(Number(refused.headers.get('Retry-After')) > 0);
+});

@@ -20,7 +20,7 @@ export const usePacks = createSavedStore({
 });
 export type SavedPacks = ReturnType<typeof usePacks.getState>;
 
-export type PackProblem = 'connection' | 'storage' | 'appTooOld' | 'server';
+export type PackProblem = 'connection' | 'storage' | 'appTooOld' | 'server' | 'crowded';
 
 export type Activity =
   | { phase: 'waiting' | 'preparing' | 'downloading'; progress: number }

@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { ApiError, backendUrl } from '@/lib/api';
-import { SILENCE_TIMEOUT_MS } from '@/lib/api/request';
+import { SILENCE_TIMEOUT_MS } from '@/schemas/limits';
 import { PIECE_BYTES, type PackFile } from '@/schemas/packs';
 import { storage } from './storage';
 
@@ -44,6 +44,7 @@ export async function fetchPiece(lang: string, piece: Piece, signal: AbortSignal
       credentials: 'omit',
       signal: controller.signal,
     });
+    if (response.status === 429) throw new ApiError('rate_limited', response.statusText);
     if (response.status !== 206 || !response.body) throw ApiError.local('offline');
     const bytes = new Uint8Array(piece.size);
     const reader = response.body.getReader();

@@ -29,6 +29,11 @@ const failingAs = (problem: PackProblem) => (): never => {
   throw new DownloadError(problem);
 };
 
+const failingAsCall = (error: unknown): never =>
+  failingAs(
+    error instanceof ApiError && error.code === 'rate_limited' ? 'crowded' : 'connection',
+  )();
+
 async function removeUnusedFiles(): Promise<void> {
   await usePacks.saved();
   const { ready, unfinished } = usePacks.getState();
@@ -72,7 +77,7 @@ async function fetchFiles(
     show({ phase: 'downloading', progress: arrived / pack.size });
     if (!(await isStored(piece))) {
       const attempt = () => fetchPiece(pack.lang, piece, signal);
-      const bytes = await attempt().catch(attempt).catch(failingAs('connection'));
+      const bytes = await attempt().catch(attempt).catch(failingAsCall);
       await storage.writePiece(piece.file, piece.index, bytes).catch(failingAs('storage'));
     }
     arrived += piece.size;

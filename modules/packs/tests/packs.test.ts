@@ -87,6 +87,12 @@ test.each([
   expect(shelf.bytesServed).toBe(PACKS.es.bytes.length + PACKS.en.bytes.length);
 });
 
+test('a download past the hourly limit says so', async () => {
+  shelf.spoil = pastFirstPiece(() => new HttpResponse(null, { status: 429 }));
+  await downloadPack('es');
+  expect(row('es')).toMatchObject({ state: 'failed', activity: { problem: 'crowded' } });
+});
+
 test('a full disk fails the update, and the older pack keeps working', async () => {
   await downloadPack('es');
   const olderFiles = [...disk.files.keys()];
