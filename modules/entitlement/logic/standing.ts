@@ -1,5 +1,6 @@
 import { isProAt, proUntil } from '@/core/entitlement';
 import type { Entitlement } from '@/schemas/entitlement';
+import { SILENCE_TIMEOUT_MS } from '@/schemas/limits';
 import { readMoment, useAskedAt, useClock, useEntitlement } from '../data/stores';
 
 /** `unknown` lasts until the backend has been asked, and shows neither ads nor a paywall. */
@@ -8,8 +9,10 @@ export type Standing = 'pro' | 'free' | 'unknown';
 function standingOf(cached: Entitlement | null, now: number, askedAt: number): Standing {
   if (!cached) return askedAt ? 'free' : 'unknown';
   if (isProAt(cached, now)) return 'pro';
-  // The period has run out since we asked. It has most likely renewed, so Pro outlasts the question.
-  return cached.willRenew && askedAt < proUntil(cached) ? 'pro' : 'free';
+  if (!cached.willRenew || askedAt >= proUntil(cached)) return 'free';
+  // The period has run out since we asked, and has most likely renewed. A renewal that falls in the
+  // middle of a chat must not interrupt it; an older one is not taken on trust.
+  return isProAt(cached, now - SILENCE_TIMEOUT_MS) ? 'pro' : 'unknown';
 }
 
 export const currentStanding = (): Standing =>

@@ -107,6 +107,19 @@ test('offline translations made as Pro are not counted', async () => {
   expect(useCount.getState().unreported).toEqual([]);
 });
 
+test('a renewal that fell due yesterday is not Pro until the backend confirms it', async () => {
+  const expiresAt = new Date(Date.now() - DAY_MS).toISOString();
+  useEntitlement.setState({ entitlement: entitlementReply(proFields({ expiresAt })) });
+  expect(currentStanding()).toBe('unknown');
+  setOnline(false);
+  await refreshEntitlement();
+  expect(currentStanding()).toBe('free');
+  setOnline(true);
+  answer(proFields());
+  await refreshEntitlement();
+  expect(currentStanding()).toBe('pro');
+});
+
 // Last, since starting leaves subscriptions behind.
 describe('once started', () => {
   test('the limit lifts by itself at midnight, and turning the clock back keeps the new day', async () => {
