@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius, space, themedStyles } from '@/lib/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChoiceProps {
   label: string;
@@ -14,17 +14,23 @@ interface ChoiceProps {
   testID?: string;
 }
 
-/** One of several options. The chosen one gets the tint, a blue border and a tick. */
-export function Choice({ label, description, leading, selected, onPress, testID }: ChoiceProps) {
+/** The frame of one of several options. The chosen one gets the tint and a blue border. */
+export function ChoiceCard({ selected, style, ...rest }: TouchableProps & { selected: boolean }) {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       aria-checked={selected}
-      onPress={onPress}
-      testID={testID}
-      style={[styles.choice, selected && styles.selected]}
-    >
+      {...rest}
+      style={[styles.choice, style, selected && styles.selected]}
+    />
+  );
+}
+
+export function Choice({ label, description, leading, selected, onPress, testID }: ChoiceProps) {
+  const styles = useStyles();
+  return (
+    <ChoiceCard selected={selected} onPress={onPress} testID={testID}>
       {leading}
       <View style={styles.texts}>
         <Text weight="medium">{label}</Text>
@@ -35,7 +41,7 @@ export function Choice({ label, description, leading, selected, onPress, testID 
         )}
       </View>
       {selected && <Icon name="check" color="link" />}
-    </Touchable>
+    </ChoiceCard>
   );
 }
 
