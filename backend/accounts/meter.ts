@@ -39,7 +39,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
       `You have used today's ${FREE_DAILY_TRANSLATIONS} free translations.`,
       untilReset(caller, ledger),
     );
-  /** For changes that only give something back, whose failure must not hide the call's outcome. */
+  /** For changes whose failure must not hide the call's outcome. */
   const tryChange = (caller: Caller, change: (ledger: rules.Ledger) => rules.Ledger) =>
     ledgers.change(caller.userId, change).catch((error) => log.fault('Counting', error));
 
@@ -63,7 +63,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
   return {
     usage,
 
-    async spend(caller, { operationId, texts, signal }, work) {
+    async spend(caller, { operationId, texts, signal, leftWithResult }, work) {
       if (caller.isPro) return { ...(await work()), usage: await usage(caller) };
       const call = operationId ? callOf(operationId, texts) : callOf(randomId(), []);
       const { charge, ledger } = await reserve(caller, call, signal);
@@ -71,6 +71,7 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
 
       const release = () =>
         tryChange(caller, (now) => rules.release(now, charge, call.id, Date.now()));
+      const settle = (now: rules.Ledger) => rules.settle(now, charge);
       const renew = () => tryChange(caller, (now) => rules.renew(now, charge, call.id, Date.now()));
       const renewing = setInterval(() => void renew(), RENEW_MS);
       try {
@@ -78,10 +79,10 @@ export function createMeter(ledgers: Ledgers, log: Log): Meter {
         signal.throwIfAborted();
         const after = result.unchanged
           ? await release()
-          : await ledgers.change(caller.userId, (now) => rules.settle(now, charge));
+          : await ledgers.change(caller.userId, settle);
         return { ...result, usage: usageOf(caller, after ?? ledger) };
       } catch (error) {
-        await release();
+        await (leftWithResult?.() ? tryChange(caller, settle) : release());
         throw error;
       } finally {
         clearInterval(renewing);

@@ -19,11 +19,17 @@ export interface CallerEnv {
 export interface Meter {
   /**
    * Reserves a translation (or throws `daily_limit`) and runs `work`. The reservation is released
-   * if `work` throws, its result is `unchanged`, or `signal` aborts.
+   * if `work` throws, its result is `unchanged`, or `signal` aborts, unless the caller
+   * `leftWithResult`.
    */
   spend<Result extends { unchanged?: true }>(
     caller: Caller,
-    operation: { operationId?: string; texts: string[]; signal: AbortSignal },
+    operation: {
+      operationId?: string;
+      texts: string[];
+      signal: AbortSignal;
+      leftWithResult?: () => boolean;
+    },
     work: () => Promise<Result>,
   ): Promise<Result & { usage: Usage }>;
   /**

@@ -4,6 +4,8 @@ import { errorBody, toFailure } from '@/backend/middleware/errors';
 
 const NDJSON = 'application/x-ndjson';
 
+export const wantsParts = (c: Context): boolean => !!c.req.header('Accept')?.includes(NDJSON);
+
 /**
  * Answers with JSON or, if asked, with `{part}` lines and then the whole reply. The stream opens
  * with the first part, so an earlier failure keeps its status; a later one is the last line.
@@ -13,7 +15,7 @@ export async function replyInParts<Part>(
   log: Log,
   work: (emit: (part: Part) => void) => Promise<object>,
 ): Promise<Response> {
-  if (!c.req.header('Accept')?.includes(NDJSON)) return c.json(await work(() => undefined));
+  if (!wantsParts(c)) return c.json(await work(() => undefined));
 
   const { readable, writable } = new TextEncoderStream();
   const writer = writable.getWriter();

@@ -9,7 +9,7 @@ import {
 } from '@/backend/middleware/input';
 import type { Services } from '@/backend/services';
 import { findLanguage } from '@/schemas/languages';
-import { MAX_PHOTO_CHARS, MAX_TEXT_CHARS } from '@/schemas/limits';
+import { MAX_PHOTO_CHARS, MAX_TEXT_CHARS, SILENCE_TIMEOUT_MS } from '@/schemas/limits';
 import {
   blocksRequestSchema,
   detectRequestSchema,
@@ -17,7 +17,7 @@ import {
   type TranslatedBlock,
   type TranslatePart,
 } from '@/schemas/translation';
-import { replyInParts } from './reply-in-parts';
+import { replyInParts, wantsParts } from './reply-in-parts';
 
 export const jobOf = (c: Context<CallerEnv>): Job => ({
   signal: c.req.raw.signal,
@@ -34,6 +34,22 @@ const withKnownLanguages = <Body extends { source: string; target: string; hints
   target: knownLanguage(body.target),
   hints: knownHints(body.hints),
 });
+
+/** Blocks show as they arrive, so whoever hangs up after one has had a result, unless it timed out. */
+function watchDelivery(c: Context, emit: (block: TranslatedBlock) => void) {
+  const { signal } = c.req.raw;
+  let translated = false;
+  let sentAt = 0;
+  return {
+    send(block: TranslatedBlock) {
+      if (signal.aborted || !wantsParts(c)) return;
+      translated ||= !block.unchanged;
+      sentAt = Date.now();
+      emit(block);
+    },
+    leftWithResult: () => signal.aborted && translated && Date.now() - sentAt < SILENCE_TIMEOUT_MS,
+  };
+}
 
 export function translateRoutes({ accounts: { identify, meter }, translator, log }: Services) {
   return new Hono<CallerEnv>()
@@ -57,9 +73,13 @@ export function translateRoutes({ accounts: { identify, meter }, translator, log
       const texts = request.blocks.map(({ text }) => text);
       limitChars(texts, MAX_PHOTO_CHARS);
       const job = jobOf(c);
-      const operation = { operationId: request.operationId, texts, signal: job.signal };
-      return replyInParts<TranslatedBlock>(c, log, (emit) =>
-        meter.spend(c.var.caller, operation, () => translator.translateBlocks(request, job, emit)),
-      );
+      return replyInParts<TranslatedBlock>(c, log, (emit) => {
+        const { send, leftWithResult } = watchDelivery(c, emit);
+        const { operationId } = request;
+        const operation = { operationId, texts, signal: job.signal, leftWithResult };
+        return meter.spend(c.var.caller, operation, () =>
+          translator.translateBlocks(request, job, send),
+        );
+      });
     });
 }

@@ -129,6 +129,34 @@ test('a closed connection gives the last translation back', async () => {
   assert.equal((await translate(user)).body.usage.count, 20);
 });
 
+for (const [ending, count, { streamed = true, silentMs = 0, hangsUp = true }] of [
+  ['is left after a block has arrived counts', 1, {}],
+  ['is left with nothing streamed is free', 0, { streamed: false }],
+  ['times out after a block is free', 0, { silentMs: 8_000 }],
+  ['fails after a block is free', 0, { hangsUp: false }],
+]) {
+  test(`a photo that ${ending}`, async (t) => {
+    const spend = t.mock.method(backend.services.accounts.meter, 'spend');
+    const { calls, started } = holdEngine();
+    const leave = new AbortController();
+    fetch(`${backend.url}/translate/blocks`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${user.sessionToken}`,
+        Accept: streamed ? 'application/x-ndjson' : 'application/json',
+      },
+      body: JSON.stringify({ source: 'en', target: 'de', blocks: [{ id: '1', text: 'Soup' }] }),
+      signal: leave.signal,
+    }).catch(() => undefined);
+    await started(1);
+    clock.now += silentMs;
+    if (hangsUp) await Promise.all([once(calls[0].job.signal, 'abort'), leave.abort()]);
+    calls[0].reject(new Failure('busy', 'Busy.'));
+    await assert.rejects(spend.mock.calls[0].result);
+    assert.equal(await countOf(user), count);
+  });
+}
+
 test('a call waits for the last translation, and gets it when its holder fails', async () => {
   await reportOffline(user, 19);
   const { calls, started } = holdEngine();

@@ -78,7 +78,10 @@ export async function startAccountsBackend(env?, flags?) {
     text: 'Guten Morgen.',
     ...(await engine.work(request, job)),
   }));
-  mock.method(translator, 'translateBlocks', async ({ blocks }) => ({ ...outcome, blocks }));
+  mock.method(translator, 'translateBlocks', async (request, job, onBlock) => {
+    request.blocks.forEach(onBlock);
+    return { ...outcome, blocks: request.blocks, ...(await engine.work(request, job)) };
+  });
   mock.method(reader, 'read', async (image, _, job) => ({
     lines: [],
     ...(await engine.work(image, job)),

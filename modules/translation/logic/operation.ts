@@ -58,13 +58,18 @@ export class Operation {
       describe: (result: BlocksResult) => Texts;
     },
   ): Promise<Outcome<BlocksResult>> {
+    let shown = false;
     const onBlock = (block: TranslatedBlock) => {
-      if (!options.signal.aborted) options.onBlock(block);
+      if (options.signal.aborted) return;
+      shown ||= !block.unchanged;
+      options.onBlock(block);
     };
     const outcome = await this.translate(options, (attempt) =>
       blocksFromEngine(blocks, pair, attempt, onBlock),
     );
     if (outcome.status === 'done') this.save(outcome.result, options.describe(outcome.result));
+    // The backend counts a photo that is left once a block has shown.
+    if (outcome.status === 'dropped' && shown) this.count({});
     return outcome;
   }
 
@@ -111,7 +116,7 @@ export class Operation {
     return outcome;
   }
 
-  private count({ usage, unchanged }: Translated): void {
+  private count({ usage, unchanged }: Pick<Translated, 'usage' | 'unchanged'>): void {
     if (usage) allowance.noteOnline(this.id, usage, !unchanged);
     else if (!unchanged) allowance.noteOffline(this.id);
     if (unchanged || this.counted) return;
