@@ -65,8 +65,10 @@ const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: space.xs,
     paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
   },
   back: { backgroundColor: colors.scrim },
   languages: { flex: 1 },

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { space } from '@/lib/theme';
@@ -12,6 +11,7 @@ import { nearestTo, UNZOOMED, viewportFor, zoomOnto } from '../logic/viewport';
 import { t } from '../strings';
 import { BlockView } from './BlockView';
 import { CropFrame, type Cropping } from './CropFrame';
+import { Picture } from './Picture';
 import { ZoomView } from './ZoomView';
 
 interface PhotoCanvasProps {
@@ -40,25 +40,10 @@ const tappableBoxes = ({ block, prices, plate }: Entry) => [
 const withRoomToGrow = ({ block, prices }: Entry) =>
   [block, ...prices].map(({ box, lineHeight }) => ({ ...box, width: box.width + 3 * lineHeight }));
 
-function Picture({ photo }: { photo: Photo }) {
-  return (
-    <Image
-      source={photo.uri}
-      alt={t('photo')}
-      accessibilityLabel={t('photo')}
-      contentFit="fill"
-      cachePolicy="none"
-      allowDownscaling={false}
-      draggable={false}
-      style={StyleSheet.absoluteFill}
-      testID="photo"
-    />
-  );
-}
-
 function Overlaid(props: PhotoCanvasProps & { view: Size }) {
   const { photo, view, entries, slots, lang, showsOriginal, selectedId, onOpen } = props;
   const viewport = useMemo(() => viewportFor(view, photo), [view, photo]);
+  const [magnified, setMagnified] = useState(1);
 
   // Found once for each reading, so that a notice coming or going does not undo the user's zoom.
   const [opening, setOpening] = useState({ slots: [] as Slot[], width: 0, zoom: UNZOOMED });
@@ -77,8 +62,8 @@ function Overlaid(props: PhotoCanvasProps & { view: Size }) {
   }
 
   return (
-    <ZoomView viewport={viewport} resting={opening.zoom} onTap={openNearest}>
-      <Picture photo={photo} />
+    <ZoomView viewport={viewport} resting={opening.zoom} onTap={openNearest} onZoom={setMagnified}>
+      <Picture photo={photo} scale={viewport.fit * magnified} />
       {entries.map((entry) => (
         <BlockView
           key={entry.block.id}
@@ -116,7 +101,7 @@ export function PhotoCanvas(props: PhotoCanvasProps) {
       {view && view.height > 0 && !crop && <Overlaid {...props} view={view} />}
       {size && crop && (
         <View style={size}>
-          <Picture photo={photo} />
+          <Picture photo={photo} scale={size.width / photo.width} />
           <CropFrame {...crop} size={size} />
         </View>
       )}

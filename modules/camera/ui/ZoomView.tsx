@@ -1,7 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedReaction,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TOUCH_TARGET } from '@/lib/theme';
 import type { Point } from '@/schemas/recognition';
@@ -22,13 +27,21 @@ interface ZoomViewProps {
   resting: Zoom;
   /** A point of the photo, and how far around it a thumb reaches, both in the photo's pixels. */
   onTap: (point: Point, reach: number) => void;
+  /** Hears of the zoom only in steps, rounded up. */
+  onZoom: (scale: number) => void;
   children: ReactNode;
 }
 
 /** Photo and plates are one layer under one transform, so no gesture can part them. */
-export function ZoomView({ viewport, resting, onTap, children }: ZoomViewProps) {
+export function ZoomView({ viewport, resting, onTap, onZoom, children }: ZoomViewProps) {
   const zoom = useSharedValue({ ...UNZOOMED });
   useEffect(() => zoom.set(withTiming({ ...resting })), [zoom, resting]);
+  useAnimatedReaction(
+    () => Math.ceil(zoom.get().scale),
+    (step, before) => {
+      if (step !== before) scheduleOnRN(onZoom, step);
+    },
+  );
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     zoom.set(zoomAt(zoom.get(), scaleChange, [focalX, focalY], viewport));
