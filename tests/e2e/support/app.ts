@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
+export { openApp } from '@/bench/onboarded';
 export { expect };
 
 export const test = base.extend({
@@ -13,27 +14,6 @@ export const test = base.extend({
     expect(crashes).toEqual([]);
   },
 });
-
-const ONBOARDED = {
-  nativeLang: 'en',
-  sourceLang: 'auto',
-  targetLang: 'es',
-  autoSpeak: false,
-  speechRate: 1,
-  onboarded: true,
-  userId: null,
-  voices: {},
-  recentLangs: [],
-};
-
-/** Opens the app as someone who has finished onboarding. */
-export async function openApp(page, { route = '/', settings = {} } = {}) {
-  await page.addInitScript(
-    (value) => (localStorage.settings ??= JSON.stringify({ version: 1, value })),
-    { ...ONBOARDED, ...settings },
-  );
-  await page.goto(route);
-}
 
 /** Calls the backend as the page's own user. */
 export async function callAsUser(page, route, data) {
