@@ -1,3 +1,4 @@
+import { installRecognizer, say } from './recognizer';
 import { becomePro, checkScreen, expect, openApp, test } from './support/app';
 
 // The first turn starts LanguageTool and loads Spanish.
@@ -13,7 +14,7 @@ async function startChat(page) {
   await page.getByTestId('tutor-level-beginner').click();
 }
 
-async function say(page, text) {
+async function write(page, text) {
   await page.getByTestId('tutor-input').fill(text);
   await page.getByTestId('tutor-send').click();
 }
@@ -24,11 +25,11 @@ test('corrects a beginner, and the chat can be resumed and deleted', async ({ pa
   await checkScreen(page, 'tutor-setup');
   await page.getByTestId('tutor-start').click();
 
-  await say(page, 'Yo es estudiante');
+  await write(page, 'Yo es estudiante');
   await expect(page.getByTestId('tutor-corrected')).toHaveText('Yo soy estudiante', FIRST_TURN);
   await expect(page.getByTestId('tutor-corrections')).toContainText('The verb needs another form');
   await expect(page.getByTestId('tutor-pending')).toHaveCount(0);
-  await say(page, 'Tengo dos hermanos.');
+  await write(page, 'Tengo dos hermanos.');
   await expect(page.getByText('No mistakes found')).toBeVisible(FIRST_TURN);
   await expect(page.getByTestId('tutor-corrections')).toHaveCount(1);
   await checkScreen(page, 'tutor-corrections');
@@ -58,7 +59,7 @@ test('keeps the draft of a failed turn, then shows replies and follows the newes
   await page.getByTestId('tutor-start').click();
 
   await page.route('**/tutor', (route) => route.abort());
-  await say(page, 'Quiero visitar Sevilla.');
+  await write(page, 'Quiero visitar Sevilla.');
   await expect(page.getByTestId('tutor-failure')).toBeVisible();
   await expect(page.getByTestId('tutor-input')).toHaveValue('Quiero visitar Sevilla.');
   await checkScreen(page, 'tutor-failure');
@@ -72,7 +73,35 @@ test('keeps the draft of a failed turn, then shows replies and follows the newes
   for (let day = 1; day <= 7; day++) {
     await expect(page.getByTestId('tutor-reply').getByText(`día ${day}?`)).toBeInViewport();
     await expect(page.getByTestId('tutor-input')).toHaveValue('');
-    if (day < 7) await say(page, 'No, voy más tarde.');
+    if (day < 7) await write(page, 'No, voy más tarde.');
   }
   await checkScreen(page, 'tutor-chat');
+});
+
+test("a spoken turn is scored by the recogniser's confidence, and not without one", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['microphone']);
+  await installRecognizer(page);
+  await startChat(page);
+  await page.getByTestId('tutor-start').click();
+
+  await page.getByTestId('tutor-talk').hover();
+  await page.mouse.down();
+  await say(page, 'es', 'yo es estudiante', { confidence: 0.64 });
+  await expect(page.getByText('yo es estudiante')).toBeVisible();
+  // Long enough to be a hold, whose release sends the turn.
+  await page.clock.setSystemTime(Date.now() + 1_000);
+  await page.mouse.up();
+  await expect(page.getByTestId('tutor-corrected')).toHaveText('yo soy estudiante', FIRST_TURN);
+  await expect(page.getByTestId('tutor-pronunciation')).toContainText('64');
+  await expect(page.getByTestId('tutor-pending')).toHaveCount(0);
+  await checkScreen(page, 'tutor-spoken');
+
+  await page.getByTestId('tutor-talk').click();
+  await say(page, 'es', 'tengo dos hermanos', { confidence: 0 });
+  await page.getByTestId('tutor-talk').click();
+  await expect(page.getByText('No mistakes found')).toBeVisible(FIRST_TURN);
+  await expect(page.getByTestId('tutor-pronunciation')).toHaveCount(1);
 });

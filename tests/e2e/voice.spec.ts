@@ -1,42 +1,12 @@
+import { installRecognizer, say } from './recognizer';
 import { checkScreen, expect, openApp, storedRecords, test } from './support/app';
-
-/** Replaces the browser's recogniser, which would send sound to its maker's servers. */
-const installRecognizer = (page, { denied = false } = {}) =>
-  page.addInitScript((refuses) => {
-    window.webkitSpeechRecognition = class extends EventTarget {
-      emit(type, fields = {}) {
-        this.dispatchEvent(Object.assign(new Event(type), fields));
-      }
-      start() {
-        window.recognizer = this;
-        if (!refuses) return;
-        setTimeout(() => this.emit('error', { error: 'not-allowed' }));
-        this.stop();
-      }
-      stop() {
-        window.recognizer = undefined;
-        setTimeout(() => this.emit('end'));
-      }
-    };
-  }, denied);
-
-async function say(page, lang, transcript, isFinal = true) {
-  await page.waitForFunction((code) => window.recognizer?.lang.startsWith(code), lang);
-  await page.evaluate(
-    ([alternative, isFinal]) => {
-      const results = [Object.assign([alternative], { isFinal })];
-      window.recognizer.emit('result', { resultIndex: 0, results });
-    },
-    [{ transcript, confidence: 0.9 }, isFinal],
-  );
-}
 
 test.use({ permissions: ['microphone'] });
 
 test('speech shows as it is heard, and stopping saves one history item', async ({ page }) => {
   await installRecognizer(page);
   await openApp(page, { route: '/voice' });
-  await say(page, 'en', 'Where is', false);
+  await say(page, 'en', 'Where is', { isFinal: false });
   await expect(page.getByTestId('voice-transcript')).toHaveText('Where is');
   await say(page, 'en', 'Where is the station?');
   await expect(page.getByTestId('voice-output')).toHaveText(/estación/);
