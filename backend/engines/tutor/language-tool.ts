@@ -48,13 +48,20 @@ const isUnknownWord = ({ rule }: Match) =>
   /MORFOLOGIK|HUNSPELL|SPELLER|SPELLING_RULE/.test(rule.id);
 
 /** Learners mostly get accents and double letters wrong, which the spelling check does not know. */
+const outline = (word: string) =>
+  word.normalize('NFD').replace(/\p{M}/gu, '').replace(/(.)\1/gu, '$1');
+const lastWord = (text: string) => text.split(' ').at(-1);
+
 function likeliestFix(match: Match, original: string): string | undefined {
-  const outline = (word: string) =>
-    word.normalize('NFD').replace(/\p{M}/gu, '').replace(/(.)\1/gu, '$1');
   const fixes = match.replacements.slice(0, 3).map(({ value }) => value);
-  return (
-    (isUnknownWord(match) && fixes.find((fix) => outline(fix) === outline(original))) || fixes[0]
-  );
+  if (isUnknownWord(match)) {
+    const respelled = fixes.find((fix) => outline(fix) === outline(original));
+    // Otherwise an unknown word with a capital is most often a name.
+    return respelled ?? (/^\p{Lu}/u.test(original) ? undefined : fixes[0]);
+  }
+  // The noun is what the learner meant, so the words before it give way.
+  const endsInNoun = /AGREEMENT.*_NOUN$/.test(match.rule.id);
+  return (endsInNoun && fixes.find((fix) => lastWord(fix) === lastWord(original))) || fixes[0];
 }
 
 function kindOf(match: Match, original: string, fix: string): MistakeKind {
@@ -81,7 +88,7 @@ export function findingsOf({ text, spoken }: Turn, matches: Match[]): Finding[] 
     if (fix === undefined || MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`))
       return [];
     const kind = kindOf(match, original, fix);
-    // An unknown word with a capital, in mid-sentence, is most often a name.
+    // In mid-sentence a capital marks a name, even one that is a letter away from a word.
     const isName =
       kind === 'spelling' && /^\p{Lu}/u.test(original) && /[\p{L},] $/u.test(text.slice(0, start));
     const recognisersDoing =

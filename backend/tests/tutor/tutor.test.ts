@@ -72,6 +72,18 @@ test('a correct turn, a name and dictated punctuation get no correction', async 
   assert.notDeepEqual((await say('cómo estás?')).corrections, []);
 });
 
+test('keeps the noun that the learner chose, and a name that opens the sentence', async () => {
+  for (const [text, expected] of [
+    ['Visité otro ciudades.', 'Visité otras ciudades.'],
+    ['Quiero comprar este zapatos.', 'Quiero comprar estos zapatos.'],
+    ['Vivo en un casa.', 'Vivo en una casa.'],
+    ['Siobhan vive en Madrid.', undefined],
+    ['Proffesor, tengo una pregunta.', 'Profesor, tengo una pregunta.'],
+  ]) {
+    assert.equal((await say(text)).correctedText, expected);
+  }
+});
+
 test("merges the model's corrections, but only of words that the learner wrote", async () => {
   const corrections = [
     { original: 'es', fix: 'estoy', note: 'Clashes with the rules.' },
