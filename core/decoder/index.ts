@@ -6,8 +6,8 @@ import type { Graphs, Session, TensorClass } from './runtime';
 import { Scheduler, type Urgency } from './scheduler';
 import { StockBatch } from './stock-batch';
 import { fillT5Gaps } from './t5-spelling';
-import { makeReadable } from './unknown-characters';
-import { Vocabulary } from './vocabulary';
+import { isLegible, makeReadable } from './unknown-characters';
+import { GAP, Vocabulary } from './vocabulary';
 
 export { DecoderError } from './errors';
 export { MODEL_FILES, MODEL_FORMAT, type Architecture, type ModelFile } from './model';
@@ -30,6 +30,13 @@ const MAX_SOURCE_TOKENS = 160;
 
 /** No honest translation is this long. The longest stays within the models' positions. */
 const outputCap = (sourceTokens: number) => 3 * sourceTokens + 16;
+
+/**
+ * Where a model is unsure, its likeliest first piece is one that many outputs share. t5-small goes on
+ * from there with boilerplate: "À l'heure actuelle, l'industrie…" (it has no "À"), "2.2 …", "- - -".
+ */
+const FALSE_START = new RegExp(`^[${GAP}\\d-]`);
+const OPENING_TOKENS = 3;
 
 export async function loadDecoder(source: ModelSource): Promise<Decoder> {
   const vocabulary = new Vocabulary(await source.readText('tokenizer.json'));
@@ -55,6 +62,11 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
       source: [...lead, ...text.ids, card.endToken],
       opening,
       cap: outputCap(text.ids.length),
+      isDoubtful: (written: number[]) =>
+        written.length <= OPENING_TOKENS &&
+        FALSE_START.test(vocabulary.decode(written)) &&
+        /^\p{L}/u.test(sentence),
+      isAnswer: (written: number[]) => isLegible(vocabulary.decode(written)),
     };
     const output = vocabulary.decode(await scheduler.generate(prompt, urgency));
     const translation = text.restore(

@@ -17,7 +17,8 @@ export interface TensorClass {
 
 export interface Session {
   readonly inputNames: readonly string[];
-  run(feeds: Tensors): Promise<Tensors>;
+  readonly outputNames: readonly string[];
+  run(feeds: Tensors, fetches: readonly string[]): Promise<Tensors>;
   release(): Promise<void>;
 }
 
@@ -35,11 +36,26 @@ export interface Row {
   written: number[];
 }
 
+export interface Choice {
+  token: number;
+  score: number;
+}
+
+/** What a search needs of a batch. */
+export interface Branching<R extends Row> {
+  /** Takes a step, and gives a way to rank any row's next tokens by log-probability. */
+  step(): Promise<{ likeliest: ArrayLike<number>; choicesOf(row: R): Choice[] }>;
+  /** Adds a row that has the past of another. */
+  fork(parent: R, child: R): void;
+}
+
 /** The rows that take their steps together, with their attention caches. */
 export interface Batch<R extends Row> {
   readonly rows: readonly R[];
   /** Whether rows can be added after the first step. */
   readonly joinable: boolean;
+  /** Stock graphs, and packs built before they gave logits, only decode greedily. */
+  readonly branching?: Branching<R> | undefined;
   add(rows: R[]): Promise<void>;
   /** The likeliest next token of each row. */
   step(): Promise<ArrayLike<number>>;

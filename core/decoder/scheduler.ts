@@ -1,29 +1,35 @@
+import { Beam, BEAM_WIDTH, endsInLoop, type Path, type Rules } from './beam';
 import { DecoderError } from './errors';
 import type { ModelCard } from './model';
-import { longest, type Batch, type Row } from './runtime';
+import { longest, type Batch, type Branching, type Row } from './runtime';
 
 export interface Urgency {
   signal?: { readonly aborted: boolean };
   pro?: boolean;
 }
 
-export interface Prompt {
+export interface Prompt extends Rules {
   source: number[];
-  /** Tokens that the output must begin with. */
-  opening: number[];
-  /** An output that reaches this many tokens has run away. */
-  cap: number;
 }
 
-interface Task extends Row, Prompt, Urgency {
+interface Task extends Prompt, Urgency {
   /** The step at which it is due to start. */
   turn: number;
+  /** Set once greedy decoding has gone astray. */
+  beam?: Beam;
   settled: boolean;
   resolve(tokens: number[]): void;
   reject(error: unknown): void;
 }
 
+/** A task has one row, or several while it is searched. */
+interface TaskRow extends Path {
+  task: Task;
+}
+
 const MAX_ROWS = 32;
+/** Searches may fork a full batch up to this. */
+const MAX_FORKED_ROWS = 2 * MAX_ROWS;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
 
@@ -37,7 +43,15 @@ function fail(task: Task, error: unknown): void {
   task.reject(error);
 }
 
-/** The greedy loop: one batch at a time, filled from every caller's sentences. */
+function finish(task: Task, written: number[]): void {
+  task.settled = true;
+  task.resolve(written.slice(1 + task.opening.length));
+}
+
+/**
+ * One batch at a time, filled from every caller's sentences. Decoding is greedy, and a sentence that
+ * goes astray starts again as a beam search in the same batch.
+ */
 export class Scheduler {
   private waiting: Task[] = [];
   private steps = 0;
@@ -46,7 +60,7 @@ export class Scheduler {
   private running: Promise<void> | undefined;
   private closed = false;
   /** Fresh memory is slow to touch, so the last batch's caches are reused until collected. */
-  private idleBatch: WeakRef<Batch<Task>> | undefined;
+  private idleBatch: WeakRef<Batch<TaskRow>> | undefined;
 
   constructor(
     private readonly card: ModelCard,
@@ -60,8 +74,7 @@ export class Scheduler {
     this.arrivals.set(signal, earlier + 1);
     const turn = this.steps + earlier - (earlier % MAX_ROWS);
     return new Promise((resolve, reject) => {
-      const progress = { written: [this.card.startToken], turn, settled: false };
-      this.waiting.push({ ...prompt, ...progress, signal, pro, resolve, reject });
+      this.waiting.push({ ...prompt, turn, settled: false, signal, pro, resolve, reject });
       // Not at once, so that a caller's other sentences are in the first batch too.
       this.running ??= Promise.resolve().then(() => this.drain());
     });
@@ -74,12 +87,12 @@ export class Scheduler {
   }
 
   private async drain(): Promise<void> {
-    let batch = this.idleBatch?.deref() ?? this.createBatch<Task>();
+    let batch = this.idleBatch?.deref() ?? this.createBatch<TaskRow>();
     while (this.waiting.length > 0 || batch.rows.length > 0) {
       try {
         await this.advance(batch);
       } catch (error) {
-        for (const task of batch.rows) fail(task, error);
+        for (const { task } of batch.rows) fail(task, error);
         batch = this.createBatch();
       }
     }
@@ -87,41 +100,76 @@ export class Scheduler {
     this.running = undefined;
   }
 
-  private async advance(batch: Batch<Task>): Promise<void> {
-    for (const task of [...this.waiting, ...batch.rows]) {
+  private async advance(batch: Batch<TaskRow>): Promise<void> {
+    for (const task of [...this.waiting, ...batch.rows.map((row) => row.task)]) {
       if (this.closed) fail(task, new DecoderError('released'));
       else if (task.signal?.aborted) fail(task, new DecoderError('aborted'));
     }
     this.waiting = this.waiting.filter((task) => !task.settled);
-    batch.retire((task) => task.settled);
+    batch.retire((row) => row.task.settled);
     this.steps++;
     this.arrivals.clear();
 
     const admitted = batch.joinable || batch.rows.length === 0 ? this.admit(batch.rows) : [];
     if (admitted.length > 0) await batch.add(admitted);
     if (batch.rows.length === 0) return;
+    const { branching } = batch;
+    if (branching && batch.rows.some(({ task }) => task.beam)) return this.search(batch, branching);
     const likeliest = await batch.step();
-    batch.rows.forEach((task, index) => this.write(task, likeliest[index]!));
+    batch.rows.forEach((row, index) => this.write(row, likeliest[index]!, !!branching));
   }
 
-  private admit(active: readonly Task[]): Task[] {
+  private admit(active: readonly TaskRow[]): TaskRow[] {
     let rows = active.length;
-    let width = longest(active, (task) => task.source.length);
+    let width = longest(active, (row) => row.source.length);
     for (const task of this.waiting.sort(byTurn)) {
       width = Math.max(width, task.source.length);
-      if (rows === MAX_ROWS || (rows + 1) * width > MAX_PADDED_TOKENS) break;
+      if (rows >= MAX_ROWS || (rows + 1) * width > MAX_PADDED_TOKENS) break;
       rows++;
     }
-    return this.waiting.splice(0, rows - active.length);
+    return this.waiting
+      .splice(0, rows - active.length)
+      .map((task) => ({ task, source: task.source, written: [this.card.startToken], score: 0 }));
   }
 
-  private write(task: Task, likeliest: number): void {
-    const token = task.opening[task.written.length - 1] ?? likeliest;
-    if (token === this.card.endToken) {
-      task.settled = true;
-      task.resolve(task.written.slice(1 + task.opening.length));
-    } else if (task.written.push(token) >= task.cap) {
-      fail(task, new DecoderError('runaway'));
+  private write(row: TaskRow, likeliest: number, maySearch: boolean): void {
+    const { task, written } = row;
+    const token = task.opening[written.length - 1] ?? likeliest;
+    const ended = token === this.card.endToken;
+    const ranAway = !ended && written.push(token) >= task.cap;
+    const astray = ended
+      ? !task.isAnswer(written)
+      : ranAway || endsInLoop(row) || task.isDoubtful(written);
+    if (astray && maySearch) {
+      task.beam = new Beam(task, this.card.endToken);
+      // The row keeps its encoded source, and its past is written over.
+      row.written = [this.card.startToken];
+    } else if (ended) finish(task, written);
+    else if (ranAway) fail(task, new DecoderError('runaway'));
+  }
+
+  /** A step for a batch in which some tasks are searched. */
+  private async search(batch: Batch<TaskRow>, branching: Branching<TaskRow>): Promise<void> {
+    const { likeliest, choicesOf } = await branching.step();
+    const searched = new Map<Task, TaskRow[]>();
+    batch.rows.forEach((row, index) => {
+      if (row.task.beam) searched.set(row.task, [...(searched.get(row.task) ?? []), row]);
+      else this.write(row, likeliest[index]!, true);
+    });
+    const dropped = new Set<TaskRow>();
+    for (const [task, rows] of searched) {
+      const room = rows.length + Math.max(0, MAX_FORKED_ROWS - batch.rows.length);
+      const next = task.beam!.extend(rows, choicesOf, Math.min(BEAM_WIDTH, room));
+      for (const row of rows) dropped.add(row);
+      for (const { parent, path } of next) {
+        // A parent's first child takes over its row.
+        if (dropped.delete(parent)) Object.assign(parent, path);
+        else branching.fork(parent, { ...path, task });
+      }
+      if (next.length > 0) continue;
+      if (task.beam!.answer) finish(task, task.beam!.answer.written);
+      else fail(task, new DecoderError('runaway'));
     }
+    batch.retire((row) => dropped.has(row));
   }
 }

@@ -95,7 +95,10 @@ export class StockBatch<R extends Row> implements Batch<R> {
 
 /** Exports differ in which of the usual inputs they declare. */
 const run = (session: Session, offered: Tensors) =>
-  session.run(Object.fromEntries(session.inputNames.map((name) => [name, offered[name]!])));
+  session.run(
+    Object.fromEntries(session.inputNames.map((name) => [name, offered[name]!])),
+    session.outputNames,
+  );
 
 function indexOfLargest(values: Float32Array): number {
   let best = 0;

@@ -6,6 +6,8 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 const WORD = /[\p{L}\p{M}]+/gu;
 
+export const isLegible = (text: string): boolean => /[\p{L}\p{N}]/u.test(text);
+
 export interface ReadableText {
   ids: number[];
   /** Whether any letter or digit is left for the model to read. */
@@ -40,7 +42,7 @@ export function makeReadable(sentence: string, vocabulary: Vocabulary): Readable
   }
   return {
     ids,
-    legible: /[\p{L}\p{N}]/u.test(vocabulary.decode(ids)),
+    legible: isLegible(vocabulary.decode(ids)),
     restore(output) {
       const left = [...carried];
       const written = output.replaceAll(GAP, () => left.shift() ?? '').trim();

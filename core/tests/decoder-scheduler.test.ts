@@ -24,7 +24,13 @@ function copier(onStep: (rows: any[]) => void = () => undefined) {
   }));
   const send = (token: number, length: number, urgency = {}) =>
     scheduler.generate(
-      { source: [...Array(length).fill(token), END], opening: [], cap: 500 },
+      {
+        source: [...Array(length).fill(token), END],
+        opening: [],
+        cap: 500,
+        isDoubtful: () => false,
+        isAnswer: () => true,
+      },
       urgency,
     );
   return { scheduler, send, started };

@@ -12,6 +12,8 @@ import { neuralFiles, STOCK_GRAPHS, type NeuralModel } from './model-config';
 export type RunnableFiles = Record<ModelFile, string>;
 
 export const CACHE_PREFIX = 'built-';
+/** Changes when the graphs improve in a way that every decoder of this format can run. */
+const REVISION = 2;
 
 /** Named after the format and the downloaded files, so that a change to either builds anew. */
 export async function cacheFolder({ dir, architecture }: NeuralModel): Promise<string> {
@@ -21,7 +23,10 @@ export async function cacheFolder({ dir, architecture }: NeuralModel): Promise<s
   const stamp = createHash('sha256').update(
     files.map(({ size, mtimeMs }) => `${size}@${mtimeMs}`).join(),
   );
-  return path.join(dir, `${CACHE_PREFIX}${MODEL_FORMAT}-${stamp.digest('hex').slice(0, 12)}`);
+  return path.join(
+    dir,
+    `${CACHE_PREFIX}${MODEL_FORMAT}.${REVISION}-${stamp.digest('hex').slice(0, 12)}`,
+  );
 }
 
 export function filesOf(graphs: ModelCard['graphs'], folder: string, dir: string): RunnableFiles {

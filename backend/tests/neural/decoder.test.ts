@@ -41,11 +41,12 @@ function recording(source: ModelSource) {
   const tokens = { 'encoder.onnx': [] as number[], 'decoder.onnx': [] as number[] };
   async function openSession(file) {
     const session = await source.openSession(file);
-    const run = (feeds) => {
+    const run = (feeds, fetches) => {
       tokens[file].push(...Array.from((feeds.tokens ?? feeds.input_ids).data, Number));
-      return session.run(feeds);
+      return session.run(feeds, fetches);
     };
-    return { inputNames: session.inputNames, run, release: () => session.release() };
+    const { inputNames, outputNames } = session;
+    return { inputNames, outputNames, run, release: () => session.release() };
   }
   const take = () => Object.values(tokens).map((list) => list.splice(0));
   return { source: { ...source, openSession }, take };

@@ -42,6 +42,23 @@ test('t5-small translates, and keeps what it has no letters for', async (t) => {
   assert.match(await french.translate('Christmas is in December.'), /^Noël/);
 });
 
+test('t5-small answers short items on which greedy decoding rambles', async (t) => {
+  const dir = packagePath('.test-models/google-t5/t5-small');
+  const french = start(t, { dir, architecture: 't5' }, { source: 'en', target: 'fr' });
+  const items = {
+    'Beef stew': /b(oe|œ)uf/,
+    'Duck wrap': /^[^À]+canard$/,
+    'Tuna pie': /^[^À]+thon$/,
+    Eggs: /^Œufs$/,
+    'At what time does it open?': /^À quel/,
+  };
+  await Promise.all(
+    Object.entries(items).map(async ([text, expected]) =>
+      assert.match(await french.translate(text), expected),
+    ),
+  );
+});
+
 test('models share one process, load again after a stop, and survive its death', async (t) => {
   const spanish = start(t, copyStandIn('opus-mt-en-es'));
   const swahili = start(t, copyStandIn('m2m100'), { source: 'en', target: 'sw' });

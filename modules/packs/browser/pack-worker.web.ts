@@ -32,10 +32,11 @@ const translate = createDecoders((model) => ({
     );
     return {
       inputNames: session.inputNames,
+      outputNames: session.outputNames,
       release: () => session.release(),
-      run: async (feeds) => {
+      run: async (feeds, fetches) => {
         await letMessagesIn();
-        return session.run(feeds as InferenceSession.FeedsType);
+        return session.run(feeds as InferenceSession.FeedsType, fetches);
       },
     };
   },

@@ -48,7 +48,8 @@ export function buildDecoder(network: Network): Uint8Array {
 
   const { standard, means, spreads } = standardize(embedding, targetTokens);
   const shortlist = graph.quantized(standard);
-  const spread = (value: string) => graph.op('Mul', [value, graph.constant(spreads)]);
+  const spread = (value: string, scale = 1) =>
+    graph.op('Mul', [value, graph.constant(spreads.map((each) => each * scale))]);
   const rowOfToken = new Int32Array(embedding.rows);
   targetTokens.forEach((token, row) => (rowOfToken[token] = row));
   const rows = graph.op('Gather', [graph.constant(rowOfToken), graph.input('tokens', INT32)]);
@@ -89,10 +90,18 @@ export function buildDecoder(network: Network): Uint8Array {
   const outputBias = Float32Array.from(targetTokens, (token) =>
     token === padToken ? NEVER : (embedding.bias?.[token] ?? 0),
   );
-  const logits = graph.product(spread(graph.lastHidden(hidden)), shortlist, outputBias);
+  const logits = graph.product(
+    spread(graph.lastHidden(hidden), network.outputScale),
+    shortlist,
+    outputBias,
+  );
   const best = graph.op('ArgMax', [logits], { axis: 1, keepdims: 0 });
+  const logitTokens = graph.constant(Int32Array.from(targetTokens));
   return graph.finish({
-    next: [graph.op('Gather', [graph.constant(Int32Array.from(targetTokens)), best]), INT32],
+    next: [graph.op('Gather', [logitTokens, best]), INT32],
     states: [graph.op('Concat', states, { axis: 1 }), FLOAT],
+    // Fetched only while a sentence is searched.
+    logits: [logits, FLOAT],
+    logit_tokens: [logitTokens, INT32],
   });
 }

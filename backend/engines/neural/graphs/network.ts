@@ -45,6 +45,8 @@ export interface Network {
   /** Shared by the encoder, the decoder and the output layer. Its bias is the output layer's. */
   embedding: Linear;
   embeddingScale: number;
+  /** What the last hidden state is multiplied by before the output layer. */
+  outputScale: number;
   positions?: Matrix;
   /** The tokens that the decoder may read and write. */
   targetTokens: number[];

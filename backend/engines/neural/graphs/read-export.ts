@@ -85,6 +85,7 @@ export async function readExport({ dir, architecture }: NeuralModel): Promise<Ne
     attentionScale: (width / heads) ** -0.5,
     embedding: encoder.embedding(),
     embeddingScale: config.scale_embedding ? Math.sqrt(width) : 1,
+    outputScale: 1,
     padToken,
     encoder: { layers: range(config.encoder_layers).map((index) => layerAt(encoder, index).layer) },
     decoder: {

@@ -92,6 +92,7 @@ export async function readT5(dir: string): Promise<Network> {
     attentionScale: 1,
     embedding,
     embeddingScale: 1,
+    outputScale: embedding.columns ** -0.5,
     targetTokens: range(embedding.rows),
     padToken: config.pad_token_id,
     encoder: stack(

@@ -1,0 +1,101 @@
+import type { Choice, Row } from './runtime';
+
+/** The most paths that a search follows at once. */
+export const BEAM_WIDTH = 4;
+/** A choice or a path whose log-probability is this far behind the best is not what the model means. */
+const HOPELESS = 4;
+/** Taken from a path with a doubtful start, which the model rates too highly. */
+const DOUBT = 1;
+/** A loop's unit is a word or a phrase. Longer ones run into the cap. */
+const MAX_LOOP_TOKENS = 16;
+
+/** What a sentence's output must be like. */
+export interface Rules {
+  /** Tokens that the output must begin with. */
+  opening: number[];
+  /** An output that reaches this many tokens has run away. */
+  cap: number;
+  /** Whether greedy decoding, having written this, is better given up for a search. */
+  isDoubtful(written: number[]): boolean;
+  /** Whether this, if it ended here, would say anything. */
+  isAnswer(written: number[]): boolean;
+}
+
+export interface Path extends Row {
+  /** The log-probability of what is written. */
+  score: number;
+}
+
+/** Whether the tokens before `end` are one run of tokens, `times` over. */
+function repeatsAt(tokens: number[], end: number, times: number): boolean {
+  for (let unit = 1; unit <= MAX_LOOP_TOKENS && unit * times <= end; unit++) {
+    let at = end - unit * (times - 1);
+    while (at < end && tokens[at] === tokens[at - unit]) at++;
+    if (at === end) return true;
+  }
+  return false;
+}
+
+/** "No, no, no" and "1,000,000,000" repeat with good reason. */
+export const endsInLoop = ({ source, written }: Row): boolean =>
+  repeatsAt(written, written.length, 3) && !source.some((_, at) => repeatsAt(source, at + 1, 2));
+
+/** The likeliest entries of one row of logits, as log-probabilities, best first. */
+export function likeliestOf(logits: Float32Array, count: number): Choice[] {
+  const best: Choice[] = [];
+  let least = -Infinity;
+  for (let token = 0; token < logits.length; token++) {
+    if (logits[token]! <= least) continue;
+    best.push({ token, score: logits[token]! });
+    best.sort((a, b) => b.score - a.score).splice(count);
+    least = best[count - 1]?.score ?? least;
+  }
+  const top = best[0]!.score;
+  let total = 0;
+  for (let token = 0; token < logits.length; token++) {
+    // The rest adds up to next to nothing, and `exp` is most of the cost.
+    if (logits[token]! > top - 12) total += Math.exp(logits[token]! - top);
+  }
+  return best
+    .filter(({ score }) => score > top - HOPELESS)
+    .map(({ token, score }) => ({ token, score: score - top - Math.log(total) }));
+}
+
+/** A beam search for the likeliest whole output that keeps the rules and does not loop. */
+export class Beam {
+  /** The best finished path so far. */
+  answer: Path | undefined;
+
+  constructor(
+    private readonly rules: Rules,
+    private readonly endToken: number,
+  ) {}
+
+  /** The paths to follow next, at most `width`, each with its parent. None once it is over. */
+  extend<P extends Path>(parents: P[], choicesOf: (parent: P) => Choice[], width: number) {
+    const { opening, cap, isDoubtful, isAnswer } = this.rules;
+    const open: { parent: P; path: Path }[] = [];
+    for (const parent of parents) {
+      const forced = opening[parent.written.length - 1];
+      const choices = forced === undefined ? choicesOf(parent) : [{ token: forced, score: 0 }];
+      for (const { token, score } of choices) {
+        const written = [...parent.written, token];
+        const doubt = isDoubtful(written) && !isDoubtful(parent.written) ? DOUBT : 0;
+        const path = { source: parent.source, written, score: parent.score + score - doubt };
+        if (token !== this.endToken) {
+          if (written.length < cap && !endsInLoop(path)) open.push({ parent, path });
+        } else if (path.score > this.scoreToBeat && isAnswer(parent.written)) {
+          this.answer = { ...path, written: parent.written };
+        }
+      }
+    }
+    open.sort((a, b) => b.path.score - a.path.score);
+    // Scores only fall, so a path that is behind the answer stays behind.
+    const least = Math.max(this.scoreToBeat, (open[0]?.path.score ?? 0) - HOPELESS);
+    return open.slice(0, width).filter(({ path }) => path.score > least);
+  }
+
+  private get scoreToBeat(): number {
+    return this.answer?.score ?? -Infinity;
+  }
+}
