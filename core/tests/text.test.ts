@@ -70,6 +70,36 @@ test('pasted text translates as clean text does', async () => {
   );
 });
 
+test('accents typed as apostrophes, fancy letters and fractions are read as meant', async () => {
+  const { asked } = await through(same, 'I don´t want 𝐦𝐢𝐥𝐤, I`d like 1½ cups or ¼ litre.');
+  assert.deepEqual(asked, ["I don't want milk, I'd like 1 1/2 cups or 1/4 litre."]);
+});
+
+test('a sentence that mail or a PDF wrapped is translated whole, and keeps its lines', async () => {
+  const { asked, output } = await through(
+    bracket,
+    'Hola.\nEl hotel que reservamos está cerca de la\nplaza mayor y a cinco minutos de la esta-\nción. Gracias.',
+  );
+  assert.equal(asked.length, 3);
+  assert.equal(
+    output,
+    '[Hola.]\n[El hotel que reservamos está cerca de la\nplaza mayor y a cinco minutos de la\nestación.] [Gracias.]',
+  );
+  const list = 'dos barras de pan de la panadería nueva\nleche\nhuevos.';
+  assert.equal((await through(bracket, list)).asked.length, 3);
+});
+
+test('an amount never passes from one currency to another', async () => {
+  for (const [text, answer] of [
+    ['Son £20, no ¥20.', 'It is 20 pounds, not 20 pounds. ¥'],
+    ['Son £20 o 25 €.', 'It is £25 or 20 €.'],
+  ]) {
+    const { output } = await through((asked) => (asked === text ? answer : asked), text);
+    assert.equal(output, text);
+  }
+  assert.equal((await through(() => '25 € or £20.', 'Son £20 o 25 €.')).output, '25 € or £20.');
+});
+
 test('emoji never reach the engine, and the words on both sides do', async () => {
   assert.equal(
     (await through(bracket, 'Gracias 😊 Soy alérgica.')).output,

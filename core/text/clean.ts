@@ -1,8 +1,18 @@
 // Joiners stay: Persian, the Indic scripts and emoji are spelt with them.
 const INVISIBLE = /(?![\n\t])\p{Cc}|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu;
 const LONE_SURROGATE = /[\uD800-\uDFFF]/gu;
-/** Ligatures from PDFs, Arabic presentation forms, full-width letters and half-width kana. */
-const VARIANT_FORMS = /[\uFB00-\uFB06\uFB50-\uFDEF\uFE70-\uFEFC０-９Ａ-Ｚａ-ｚ\uFF66-\uFF9F]+/g;
+/** Ligatures from PDFs, Arabic presentation forms, full-width and fancy letters, half-width kana. */
+const VARIANT_FORMS =
+  /[\uFB00-\uFB06\uFB50-\uFDEF\uFE70-\uFEFC０-９Ａ-Ｚａ-ｚ\uFF66-\uFF9F\u{1D400}-\u{1D7FF}]+/gu;
+/** Many keyboards have an accent key where a typist looks for the apostrophe. */
+const ACCENT_AS_APOSTROPHE = /(?<=\p{L})[´`](?=\p{L})/gu;
+/** Models read "½" as digits of their own choosing. */
+const FRACTION = /[¼-¾⅐-⅞]/g;
+
+function spellFraction(fraction: string, at: number, text: string): string {
+  const gap = /[\d¼-¾⅐-⅞]/.test(text[at - 1] ?? '') ? ' ' : '';
+  return gap + fraction.normalize('NFKD').replace('⁄', '/');
+}
 
 /** Makes text that looks the same be the same, however it was typed or pasted. */
 export const cleanText = (text: string): string =>
@@ -12,7 +22,9 @@ export const cleanText = (text: string): string =>
     .replace(INVISIBLE, '')
     .replace(/\p{Zs}/gu, ' ')
     .replace(VARIANT_FORMS, (forms) => forms.normalize('NFKC'))
-    .normalize('NFC');
+    .normalize('NFC')
+    .replace(ACCENT_AS_APOSTROPHE, "'")
+    .replace(FRACTION, spellFraction);
 
 const DENSE = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Hangul}]/gu;
 

@@ -47,11 +47,26 @@ function keepsValues(source: string, output: string): boolean {
   });
 }
 
-/** The currencies that each price in the text may be in. */
-const currenciesIn = (text: string): RegExp[][] =>
-  (text.match(PRICE) ?? [])
-    .map((price) => RECOGNISERS.filter((currency) => currency.test(price)))
-    .filter((readings) => readings.length > 0);
+/** Each number in the text, with the currencies that it may be in. */
+const amountsIn = (text: string) =>
+  (text.match(PRICE) ?? []).map((price) => ({
+    value: valuesIn(price).join(),
+    readings: RECOGNISERS.filter((currency) => currency.test(price)),
+  }));
+const pricesIn = (text: string) => amountsIn(text).filter(({ readings }) => readings.length > 0);
+
+/** In a sentence with two currencies, no amount may pass from one to the other. */
+function keepsPairing(source: string, output: string): boolean {
+  const given = amountsIn(source);
+  const unmatched = new Set(given);
+  return pricesIn(output).every(({ value, readings }) => {
+    const alike = [...unmatched].filter((amount) => amount.value === value);
+    const match =
+      alike.find((amount) => amount.readings.some((one) => readings.includes(one))) ??
+      alike.find((amount) => amount.readings.length === 0);
+    return match ? unmatched.delete(match) : alike.length === 0;
+  });
+}
 
 function keepsCurrencies(source: string, output: string): boolean {
   const signsIn = (text: string) => text.match(/\p{Sc}/gu) ?? [];
@@ -60,8 +75,11 @@ function keepsCurrencies(source: string, output: string): boolean {
   if (!signsIn(source).every(isNamedIn(output))) return false;
   if (!signsIn(output).every(isNamedIn(source))) return false;
   // A name that is not listed here cannot be judged, so only a known currency can be contradicted.
-  if (currenciesIn(source).length === 0) return true;
-  return currenciesIn(output).every((readings) => readings.some((one) => one.test(source)));
+  if (pricesIn(source).length === 0) return true;
+  return (
+    keepsPairing(source, output) &&
+    pricesIn(output).every(({ readings }) => readings.some((one) => one.test(source)))
+  );
 }
 
 export const keepsNumbers = (source: string, output: string): boolean =>

@@ -3,6 +3,7 @@ import { cleanText } from './clean';
 import { joinPieces, piecesOf } from './layout';
 import { requirePlausible } from './plausibility';
 import { keepingLiterals } from './protect';
+import { acrossWraps, markWraps, restoreWraps } from './wrapped-lines';
 
 /**
  * Translates any text with an engine that knows only single sentences. All sentences are issued at
@@ -26,9 +27,9 @@ export async function translateText(
     keepingLiterals(sentence, (words) => withOrdinaryCase(words, pair, ask));
 
   const pieces = await Promise.all(
-    piecesOf(cleanText(text), pair.source).map(async (piece) =>
-      piece.translate ? { ...piece, text: await translate(piece.text) } : piece,
+    piecesOf(markWraps(cleanText(text)), pair.source).map(async (piece) =>
+      piece.translate ? { ...piece, text: await acrossWraps(piece.text, translate) } : piece,
     ),
   );
-  return joinPieces(pieces, pair.target);
+  return restoreWraps(joinPieces(pieces, pair.target));
 }
