@@ -65,6 +65,7 @@ export const API_CALLS: Record<string, ApiCall> = {
       .partial(),
     body: 'image/*',
     reply: recognitionSchema,
+    part: recognitionSchema,
   },
   'POST /tutor': {
     summary: "Pro: the tutor's corrections and reply",

@@ -16,7 +16,7 @@ const MAX_WAITING = 6;
 
 export function createReader({ config, log, models }: EngineContext): Reader {
   const data = findTesseractData(config.TESSDATA_PREFIX);
-  const engine = new EngineProcess<ReadRequest, Recognition>({
+  const engine = new EngineProcess<ReadRequest, Recognition, Recognition>({
     worker: 'reader',
     concurrency: 1,
     maxWaiting: MAX_WAITING,
@@ -69,7 +69,7 @@ export function createReader({ config, log, models }: EngineContext): Reader {
       return new Set(LANGUAGES.map(({ code }) => code).filter((code) => canRead(code, withPaddle)));
     },
 
-    async read(image, lang, job) {
+    async read(image, lang, job, onPart) {
       const paddle = await checkedPaddle();
       if (!paddle && !saidBasic) {
         saidBasic = true;
@@ -83,7 +83,7 @@ export function createReader({ config, log, models }: EngineContext): Reader {
           `This server cannot read ${languageName(lang)} in photos.`,
         );
       }
-      return engine.call({ image, lang, data, paddle }, job);
+      return engine.call({ image, lang, data, paddle }, job, onPart);
     },
 
     async fetchModels() {

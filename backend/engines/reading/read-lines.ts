@@ -1,5 +1,6 @@
 import { AUTO } from '@/schemas/languages';
 import { latinVariants, likelyAlphabets, type Alphabet } from './alphabets';
+import { instalments } from './instalments';
 import {
   bestAlphabet,
   excerpt,
@@ -45,23 +46,35 @@ async function readWithBoth(
   return own.map((line) => better(line, others[doubtful.indexOf(line)], alphabet));
 }
 
+/** `onProgress` gets the lines so far, while more are to come. */
 export async function readLines(
   context: Context,
   strips: Strip[],
   surveyed: Alphabet | undefined,
   lang: string,
+  onProgress: (lines: Line[]) => void,
 ): Promise<Line[]> {
+  async function readAll(alphabet: Alphabet | undefined) {
+    const lines: Line[] = [];
+    for (const some of instalments(strips)) {
+      if (lines.length > 0) onProgress(lines);
+      const read = alphabet ? readWithBoth(context, some, alphabet) : readWithPaddle(context, some);
+      lines.push(...(await read));
+    }
+    return lines;
+  }
+
   if (!context.paddle) {
     const variants = latinVariants(context.installed);
     const latin = lang === AUTO && (!surveyed || surveyed.data === 'eng');
     const alphabet = latin
       ? (await bestAlphabet(context, sample(strips), variants))?.alphabet
       : surveyed;
-    return readWithBoth(context, strips, alphabet ?? variants[0]!);
+    return readAll(alphabet ?? variants[0]);
   }
-  if (surveyed) return readWithBoth(context, strips, surveyed);
+  const lines = await readAll(surveyed);
+  if (surveyed) return lines;
 
-  const lines = await readWithPaddle(context, strips);
   // A bilingual sign's other script shows up as long lines that PP-OCR could not read.
   const unread = lines
     .filter((line) => !isSure(line) && line.strip.length > line.strip.thickness * 2)

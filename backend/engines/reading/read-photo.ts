@@ -1,6 +1,7 @@
 import type { Point, Recognition } from '@/schemas/recognition';
 import { alphabetOf } from './alphabets';
 import { findInkLines } from './ink-lines';
+import { topToBottom } from './instalments';
 import type { Engines } from './line-readers';
 import { openPhoto } from './photo';
 import { readLines } from './read-lines';
@@ -28,11 +29,20 @@ function withoutOverlaps(lines: Line[]): Line[] {
   return lines.filter((line) => kept.includes(line));
 }
 
+function believed(read: Line[], guessed: boolean): Line[] {
+  const lines = read.filter((line) => isBelievable(line, guessed));
+  // Textures give scraps, but never one clear word.
+  if (!lines.some((line) => weightOf(line) >= (guessed ? 0.4 : 0.25))) return [];
+  return guessed ? withoutOverlaps(lines) : lines;
+}
+
+/** `onPart` gets the top of a long photo, again and again, while the rest is being read. */
 export async function readPhoto(
   file: Uint8Array,
   lang: string,
   engines: Engines,
   signal: AbortSignal,
+  onPart?: (part: Recognition) => void,
 ): Promise<Recognition> {
   const { pixels: photo, size, tooSmall } = await openPhoto(file);
   const context = { ...engines, photo, signal };
@@ -40,27 +50,24 @@ export async function readPhoto(
   if (found.length === 0) return { ...size, rotation: 0, lines: [] };
 
   const { heading, alphabet } = await survey(context, found, alphabetOf(lang, engines.installed));
-  const read = await readLines(
-    context,
-    found.map((strip) => aligned(strip, heading)),
-    alphabet,
-    lang,
-  );
-  const believed = read.filter((line) => isBelievable(line, !engines.paddle));
-  // Textures give scraps, but never one clear word.
-  const hasText = believed.some((line) => weightOf(line) >= (engines.paddle ? 0.25 : 0.4));
-  const lines = hasText ? (engines.paddle ? believed : withoutOverlaps(believed)) : [];
-
   const scale = size.width / photo.width;
   const toOriginal = ([x, y]: Point): Point => [Math.round(x * scale), Math.round(y * scale)];
-  const turns = lines.length ? (4 - Math.round(heading / QUARTER_TURN)) % 4 : 0;
-  return {
-    ...size,
-    rotation: ([0, 90, 180, 270] as const)[turns] ?? 0,
-    lines: lines.map(({ strip, text }) => {
-      const isColumn = Math.abs(Math.cos(strip.angle - heading)) < Math.SQRT1_2;
-      const [a, b, c, d] = cornersOf(isColumn ? reversed(across(strip)) : strip);
-      return { text, corners: [toOriginal(a), toOriginal(b), toOriginal(c), toOriginal(d)] };
-    }),
-  };
+
+  function toRecognition(read: Line[]): Recognition {
+    const lines = believed(read, !engines.paddle);
+    const turns = lines.length ? (4 - Math.round(heading / QUARTER_TURN)) % 4 : 0;
+    return {
+      ...size,
+      rotation: ([0, 90, 180, 270] as const)[turns] ?? 0,
+      lines: lines.map(({ strip, text }) => {
+        const isColumn = Math.abs(Math.cos(strip.angle - heading)) < Math.SQRT1_2;
+        const [a, b, c, d] = cornersOf(isColumn ? reversed(across(strip)) : strip);
+        return { text, corners: [toOriginal(a), toOriginal(b), toOriginal(c), toOriginal(d)] };
+      }),
+    };
+  }
+
+  const strips = topToBottom(found.map((strip) => aligned(strip, heading)));
+  const showProgress = (lines: Line[]) => onPart?.(toRecognition(lines));
+  return toRecognition(await readLines(context, strips, alphabet, lang, showProgress));
 }

@@ -7,7 +7,12 @@ export interface Reader extends ManagedEngines {
   /** The languages whose script an engine in reach reads. */
   languages(): Promise<Set<string>>;
   /** `lang` is a code of the language list, or `auto`. */
-  read(image: Uint8Array, lang: string, job: Job): Promise<Recognition>;
+  read(
+    image: Uint8Array,
+    lang: string,
+    job: Job,
+    onPart?: (part: Recognition) => void,
+  ): Promise<Recognition>;
 }
 
 export interface ReadRequest {

@@ -2,7 +2,6 @@ import { createStore } from 'zustand';
 import { Operation, type Outcome, type PairChoice } from '@/modules/translation';
 import { AUTO } from '@/schemas/languages';
 import type { Recognition } from '@/schemas/recognition';
-import type { TranslatedBlock } from '@/schemas/translation';
 import { readOnBackend } from '../data/backend-reader';
 import { deviceReader } from '../data/device-reader';
 import { discard, makeCopy, openFile, readSwatch } from '../data/photo-files';
@@ -10,18 +9,19 @@ import { t } from '../strings';
 import { blocksOf, groupLines, turnUpright, type Row } from './blocks';
 import type { Pixels } from './colours';
 import type { DeviceReading } from './device-reading';
+import { settledRows, withIdsOf } from './early-rows';
 import type { Bounds } from './geometry';
 import { BadFile, checkImageFile } from './image-file';
+import { latestOnly } from './latest-only';
 import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
 import type { PhotoState, Stage } from './photo-state';
-import { chooseBlocks, listedRows, photoTexts, withCorrections } from './photo-text';
+import { chooseBlocks, listedRows, withCorrections } from './photo-text';
 import { colourReader } from './print';
 import { planSlots } from './slots';
+import { translateRows } from './translate-rows';
 
 const UNTRANSLATED = { translations: {}, result: undefined };
 const UNREAD = { ...UNTRANSLATED, rows: [], slots: [] };
-/** Blocks that arrive together are drawn together. */
-const BATCH_MS = 30;
 
 /** One open photo, from its file to its translations. Whatever is done to it counts once. */
 export class PhotoSession {
@@ -37,6 +37,8 @@ export class PhotoSession {
   private shownFraming: Framing | undefined;
   private turnedByHand = false;
   private trustsDevice = false;
+  private readWhole = false;
+  private layouts = 0;
   private rowsAsRead: Row[] = [];
   private readonly corrections = new Map<string, string>();
   private running = new AbortController();
@@ -48,7 +50,7 @@ export class PhotoSession {
 
   /** Starts, or goes on from wherever it stopped: after a failure, a purchase or a pack's download. */
   resume = () =>
-    this.run((signal) => (this.state.rows.length > 0 ? this.translate(signal) : this.read(signal)));
+    this.run((signal) => (this.readWhole ? this.translate(signal) : this.read(signal)));
 
   /** The user has agreed to send this photo. */
   readOnBackend = () => {
@@ -72,7 +74,8 @@ export class PhotoSession {
 
   /** Readers depend on the source, so a new one reads the photo again. */
   setPair(pair: PairChoice) {
-    this.store.setState(pair.source === this.pair.source ? UNTRANSLATED : UNREAD);
+    this.readWhole &&= pair.source === this.pair.source;
+    this.store.setState(UNTRANSLATED);
     this.pair = pair;
     return this.resume();
   }
@@ -150,35 +153,61 @@ export class PhotoSession {
   }
 
   private async read(signal: AbortSignal) {
+    this.readWhole = false;
     this.update(signal, { ...UNREAD, stage: 'opening' });
     const current = this.shownFraming === this.framing;
     let photo = current ? this.state.photo : await this.showCopy(this.framing, signal);
     if (!photo) return;
 
-    let [recognition, swatch]: [Recognition | undefined, Pixels] = await Promise.all([
-      this.recognize(photo, signal),
-      readSwatch(photo),
-    ]);
+    const asTaken = photo;
+    let swatch = readSwatch(photo);
+    const languages: (string | undefined)[] = [];
+    const early = latestOnly(async ({ rotation, lines }: Recognition) => {
+      const rows = rotation === 0 ? settledRows(groupLines(lines)) : [];
+      if (chooseBlocks(rows).sent.length === 0) return;
+      this.showRows(rows, asTaken, await swatch, signal);
+      languages.push(await this.translatePart('reading', signal));
+    });
+    let [recognition] = await Promise.all([this.recognize(photo, signal, early.offer), swatch]);
+    await early.finish();
     if (!recognition) return;
     if (recognition.rotation !== 0 && !this.turnedByHand) {
       const turn = addTurns(this.framing.turn, recognition.rotation);
       photo = await this.showCopy({ ...this.framing, turn }, signal);
       if (!photo) return;
-      [recognition, swatch] = [turnUpright(recognition), await readSwatch(photo)];
+      [recognition, swatch] = [turnUpright(recognition), readSwatch(photo)];
     }
 
     const rows = groupLines(recognition.lines);
-    if (listedRows(rows).length === 0) {
-      return this.update(signal, { trouble: { kind: 'no-text' } });
-    }
-    const slots = planSlots(blocksOf(rows), photo, colourReader(swatch, photo));
+    this.showRows(rows, photo, await swatch, signal);
     if (signal.aborted) return;
-    this.rowsAsRead = rows;
-    this.store.setState({ rows: withCorrections(rows, this.corrections), slots });
+    if (listedRows(rows).length === 0) {
+      return this.update(signal, { ...UNREAD, trouble: { kind: 'no-text' } });
+    }
+    this.readWhole = true;
+    if (languages.length > 0) {
+      const language = await this.translatePart('translating', signal);
+      if (language && languages.every((other) => other === language)) return;
+      // A part can mislead detection or fail, so the whole photo decides.
+      this.update(signal, UNTRANSLATED);
+    }
     await this.translate(signal);
   }
 
-  private async recognize(photo: Photo, signal: AbortSignal): Promise<Recognition | undefined> {
+  private showRows(grouped: Row[], photo: Photo, swatch: Pixels, signal: AbortSignal) {
+    if (signal.aborted) return;
+    const follows = this.state.rows.length > 0;
+    const rows = follows ? withIdsOf(this.rowsAsRead, grouped, `${++this.layouts}`) : grouped;
+    const slots = planSlots(blocksOf(rows), photo, colourReader(swatch, photo));
+    this.rowsAsRead = rows;
+    this.store.setState({ rows: withCorrections(rows, this.corrections), slots });
+  }
+
+  private async recognize(
+    photo: Photo,
+    signal: AbortSignal,
+    onPart: (part: Recognition) => void,
+  ): Promise<Recognition | undefined> {
     const { source } = this.pair;
     const device = this.state.readByBackend ? undefined : deviceReader;
     const askToSend = (doubtful: boolean) =>
@@ -188,48 +217,30 @@ export class PhotoSession {
     const outcome = await this.operation.gate<Recognition & Partial<DeviceReading>>(
       this.begin('reading', signal),
       (attempt) =>
-        device ? device.read(photo, source, signal) : readOnBackend(photo, source, attempt),
+        device ? device.read(photo, source, signal) : readOnBackend(photo, source, attempt, onPart),
     );
     const reading = this.resultOf(outcome, signal);
     return reading?.doubtful && !this.trustsDevice ? askToSend(true) : reading;
   }
 
-  /** Translates the blocks that have no translation yet. */
   private async translate(signal: AbortSignal) {
-    const { rows, result: earlier } = this.state;
-    const translations = { ...this.state.translations };
-    const blocks = chooseBlocks(rows).sent.filter(({ id }) => !translations[id]);
-    if (blocks.length === 0) return;
-
-    let batch: ReturnType<typeof setTimeout> | undefined;
-    const show = () => {
-      clearTimeout(batch);
-      batch = undefined;
-      this.update(signal, { translations: { ...translations } });
-    };
-    const asked = new Set(blocks.map(({ id }) => id));
-    const note = (block: TranslatedBlock) => {
-      if (asked.has(block.id) && block.text.trim()) translations[block.id] = block;
-    };
-
+    const { result } = this.state;
     // A few blocks alone are too little to detect from, so they keep the whole photo's language.
-    const known = this.pair.source === AUTO && earlier && !earlier.unchanged;
-    const pair = known ? { ...this.pair, source: earlier.sourceLang } : this.pair;
-    const outcome = await this.operation.translateBlocks(blocks, pair, {
-      ...this.begin('translating', signal),
-      onBlock(block) {
-        note(block);
-        batch ??= setTimeout(show, BATCH_MS);
-      },
-      describe(result) {
-        result.blocks.forEach(note);
-        return photoTexts(rows, ({ block }) => translations[block.id]?.text);
-      },
-    });
-    show();
-    const result = this.resultOf(outcome, signal);
-    if (result && !(earlier && result.unchanged)) {
-      this.store.setState({ result: { ...result, basic: result.basic ?? earlier?.basic } });
-    }
+    const known = this.pair.source === AUTO && result && !result.unchanged;
+    const pair = known ? { ...this.pair, source: result.sourceLang } : this.pair;
+    this.resultOf(await this.translateRest(pair, 'translating', signal), signal);
+  }
+
+  /** Gives the language that the part was found to be in, or nothing if it was not translated. */
+  private async translatePart(stage: Stage, signal: AbortSignal) {
+    const outcome = await this.translateRest(this.pair, stage, signal);
+    return outcome.status === 'done' ? outcome.result.sourceLang : undefined;
+  }
+
+  private async translateRest(pair: PairChoice, stage: Stage, signal: AbortSignal) {
+    if (signal.aborted) return { status: 'dropped' } as const;
+    return translateRows(this.operation, this.state, pair, this.begin(stage, signal), (change) =>
+      this.update(signal, change),
+    );
   }
 }
