@@ -33,7 +33,7 @@ export const { useT } = defineStrings('legal', {
     'Speech is turned into text by your phone or browser, whose maker may process the audio. The keyboard sends text only when you tap its translate key.',
   kept: 'What the server keeps',
   keptBody:
-    'A random identifier, your time zone’s offset, your recent translation counts and your subscription’s records. With an account, also your email address and a hash of your password. Your network address is used to limit sign-ins and new installs. Card details stay with the store.',
+    'A random identifier, your time zone’s offset, your recent translation counts and your subscription’s records. With an account, also your email address and a hash of your password. Your network address is used to limit sign-ins, new installs and pack downloads. Card details stay with the store.',
   tracking: 'Ads and crash reports',
   trackingBody:
     'The app has no analytics and no ad network, and does not track you. A phone build may send crash reports to Firebase Crashlytics, without your text.',

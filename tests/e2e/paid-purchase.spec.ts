@@ -69,6 +69,14 @@ test('the paywall states the prices, the trial, its end and the terms', async ({
   await expect(shown(page, 'plan-weekly')).toBeChecked();
 });
 
+test('both plans are in sight on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, { route: '/paywall' });
+  for (const plan of ['annual', 'weekly']) {
+    await expect(page.getByTestId(`plan-${plan}`)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('plans that do not load give Retry and no prices, and the paywall closes', async ({
   page,
 }) => {

@@ -19,6 +19,16 @@ async function write(page, text) {
   await page.getByTestId('tutor-send').click();
 }
 
+async function holdAndSay(page, text, confidence) {
+  await page.getByTestId('tutor-talk').hover();
+  await page.mouse.down();
+  await say(page, 'es', text, { confidence });
+  await expect(page.getByText(text)).toBeVisible();
+  // Long enough to be a hold, whose release sends the turn.
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + 1_000);
+  await page.mouse.up();
+}
+
 test('corrects a beginner, and the chat can be resumed and deleted', async ({ page }) => {
   await startChat(page);
   await expect(page.getByTestId('tutor-corrects-only')).toBeVisible();
@@ -87,21 +97,13 @@ test("a spoken turn is scored by the recogniser's confidence, and not without on
   await startChat(page);
   await page.getByTestId('tutor-start').click();
 
-  await page.getByTestId('tutor-talk').hover();
-  await page.mouse.down();
-  await say(page, 'es', 'yo es estudiante', { confidence: 0.64 });
-  await expect(page.getByText('yo es estudiante')).toBeVisible();
-  // Long enough to be a hold, whose release sends the turn.
-  await page.clock.setSystemTime(Date.now() + 1_000);
-  await page.mouse.up();
+  await holdAndSay(page, 'yo es estudiante', 0.64);
   await expect(page.getByTestId('tutor-corrected')).toHaveText('yo soy estudiante', FIRST_TURN);
   await expect(page.getByTestId('tutor-pronunciation')).toContainText('64');
   await expect(page.getByTestId('tutor-pending')).toHaveCount(0);
   await checkScreen(page, 'tutor-spoken');
 
-  await page.getByTestId('tutor-talk').click();
-  await say(page, 'es', 'tengo dos hermanos', { confidence: 0 });
-  await page.getByTestId('tutor-talk').click();
+  await holdAndSay(page, 'tengo dos hermanos', 0);
   await expect(page.getByText('No mistakes found')).toBeVisible(FIRST_TURN);
   await expect(page.getByTestId('tutor-pronunciation')).toHaveCount(1);
 });
