@@ -95,7 +95,7 @@ async function translate(signal: AbortSignal, mayTurn: boolean): Promise<void> {
     return translate(signal, false);
   }
   operation.save(result, result);
-  const detected = result.sourceLang === AUTO ? UNCLEAR : result.sourceLang;
+  const detected = result.sourceLang === AUTO ? null : result.sourceLang;
   show({ ...BLANK, detected, result: { ...result, historyId: operation.historyId } });
   if (result.unchanged) return;
   noteLanguageUsed(result.sourceLang);

@@ -26,13 +26,14 @@ export function SetupForm({
 }) {
   const t = useT();
   const features = useCatalogue((catalogue) => catalogue.features);
-  const targetLang = useSettings((settings) => settings.targetLang);
+  const { nativeLang, targetLang, recentLangs } = useSettings();
   const [chosen, setChosen] = useState<{ lang?: string; level?: Level }>({});
   const [topic, setTopic] = useState('');
   const [picking, setPicking] = useState(false);
 
   const offered = features?.tutorLanguages;
-  const lang = [chosen.lang, last?.lang, targetLang].find(
+  const foreign = [targetLang, ...recentLangs].filter((code) => code !== nativeLang);
+  const lang = [chosen.lang, last?.lang, ...foreign].find(
     (code) => code && (offered?.includes(code) ?? true),
   );
   const level = chosen.level ?? last?.level ?? 'beginner';
