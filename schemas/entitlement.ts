@@ -28,6 +28,8 @@ export const entitlementSchema = z.object({
     'refunded',
   ]),
   willRenew: z.boolean(),
+  /** Only when the subscription renews as another plan. */
+  nextPlan: planSchema.optional(),
   store: storeSchema.nullable(),
   /** Nobody paid: a purchase in the sandbox, or one of the App Store's test purchases. */
   testPurchase: z.boolean(),

@@ -32,6 +32,8 @@ export type Transaction = z.infer<typeof transactionSchema> & { plan: Plan };
 export const renewalSchema = z.object({
   ...signedFields,
   autoRenewStatus: z.number(),
+  productId: z.string().optional(),
+  autoRenewProductId: z.string().optional(),
   isInBillingRetryPeriod: z.boolean().optional(),
   gracePeriodExpiresDate: z.number().optional(),
   expirationIntent: z.number().optional(),
@@ -77,10 +79,14 @@ export function appStoreSubscription({ transaction, renewal }: AppStoreRecord): 
     renewal && renewal.signedDate >= time - DAY_MS ? renewal : null;
   const { plan, purchaseDate, expiresDate, offerType, offerDiscountType } = transaction;
   const atExpiry = saidSince(expiresDate);
+  const { productId, autoRenewProductId = productId } = saidSince(purchaseDate) ?? {};
+  const changesPlan = productId === transaction.productId && autoRenewProductId !== productId;
   return {
     store: 'app_store',
     testPurchase: transaction.environment === 'Sandbox',
     pending: false,
+    // The subscription group has only these two.
+    nextPlan: changesPlan ? (plan === 'annual' ? 'weekly' : 'annual') : null,
     period: {
       plan,
       endsAt: expiresDate,

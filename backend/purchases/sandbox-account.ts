@@ -67,8 +67,8 @@ export function catchUp(stored: SandboxAccount, now: number): SandboxAccount {
 }
 
 export function sandboxSubscription(stored: SandboxAccount, now: number): Subscription {
-  const { period, pendingPlan } = catchUp(stored, now);
-  return { store: 'sandbox', testPurchase: true, pending: pendingPlan !== null, period };
+  const { period, pendingPlan, nextPlan } = catchUp(stored, now);
+  return { store: 'sandbox', testPurchase: true, pending: pendingPlan !== null, nextPlan, period };
 }
 
 export const isSubscribed = (account: SandboxAccount, now: number): boolean =>

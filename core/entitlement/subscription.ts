@@ -6,6 +6,8 @@ export interface Subscription {
   testPurchase: boolean;
   /** A purchase waits for someone's approval. */
   pending: boolean;
+  /** The plan chosen for the next renewal, if one was. */
+  nextPlan?: Plan | null;
   period: {
     plan: Plan;
     endsAt: number;
@@ -42,6 +44,7 @@ export function entitlementOf(subscriptions: Subscription[], now: number): Entit
     .sort((a, b) => Number(b.isPro) - Number(a.isPro) || (b.endsAt ?? 0) - (a.endsAt ?? 0));
   const current = best?.isPro ? best.period : null;
   const waiting = !current && subscriptions.some(({ pending }) => pending);
+  const nextPlan = current?.willRenew && best?.nextPlan !== current.plan && best?.nextPlan;
   return {
     isPro: current !== null,
     plan: current?.plan ?? null,
@@ -50,6 +53,7 @@ export function entitlementOf(subscriptions: Subscription[], now: number): Entit
     checkedAt: new Date(now).toISOString(),
     status: waiting ? 'pending' : (best?.status ?? 'none'),
     willRenew: current?.willRenew ?? false,
+    ...(nextPlan && { nextPlan }),
     store: best?.period ? best.store : null,
     testPurchase: best?.period ? best.testPurchase : false,
   };

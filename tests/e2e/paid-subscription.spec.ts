@@ -86,9 +86,26 @@ test('changing from weekly to annual leaves one subscription', async ({ page }) 
   await page.goto('/subscription');
   await expect(shown(page, 'change-plan')).toContainText('$39.99 a year');
   await checkScreen(page, 'subscription');
-  await confirm(page, 'change-plan');
+  await tap(page, 'change-plan');
+  await expect(page.getByText('starting today. This ends your free trial.')).toBeVisible();
+  await tap(page, 'confirm');
   await expect(shown(page, 'plan-row')).toContainText('Pro, annual');
   await store.event('advance', { days: 30 });
+  expect((await store.view()).charges).toEqual([{ plan: 'annual', price: 39.99 }]);
+});
+
+test('a change to weekly waits for the renewal, is shown, and can be called off', async ({
+  page,
+}) => {
+  const store = await openPhone(page);
+  await buy(page, 'annual');
+  await page.goto('/subscription');
+  await confirm(page, 'change-plan');
+  await expect(shown(page, 'plan-row')).toContainText('Changes to the weekly plan on');
+  await checkScreen(page, 'subscription-changing');
+  await tap(page, 'keep-plan');
+  await expect(shown(page, 'change-plan')).toBeVisible();
+  await store.event('end_period');
   expect((await store.view()).charges).toEqual([{ plan: 'annual', price: 39.99 }]);
 });
 

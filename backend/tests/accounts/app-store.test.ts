@@ -171,6 +171,18 @@ test('a grace period keeps Pro, by the word of the store or of the phone', async
   assert.equal((await entitlement(other)).status, 'payment_failed');
 });
 
+test('a change of plan that waits for the renewal is told, until it is called off', async () => {
+  const year = { ...(await boughtBy(user, -3)), productId: 'pro.annual' };
+  for (const [day, autoRenewProductId, nextPlan] of [
+    [-2, 'pro.weekly', 'weekly'],
+    [-1, 'pro.annual', undefined],
+  ]) {
+    const news = { ...year, signedDate: inDays(day) };
+    await notify('DID_CHANGE_RENEWAL_PREF', news, { productId: 'pro.annual', autoRenewProductId });
+    assert.equal((await entitlement(user)).nextPlan, nextPlan);
+  }
+});
+
 test('notifications end in the same state in any order and with repeats', async () => {
   const order = fc.shuffledSubarray([0, 1, 2, 3, 4, 0, 2, 4], { minLength: 8 });
   const inAnyOrder = fc.asyncProperty(order, async (indexes) => {
