@@ -1,6 +1,7 @@
 import type { Point, Recognition, RecognizedLine } from '@/schemas/recognition';
 import {
   boundsIn,
+  boundsOfBox,
   boxAround,
   cornersOf,
   mainAngle,
@@ -10,7 +11,7 @@ import {
   type Corners,
 } from './geometry';
 import { toParagraphs, type Paragraph } from './paragraphs';
-import { toPieces, type Kind, type Piece } from './pieces';
+import { toPieces, type Cut, type Kind, type Piece } from './pieces';
 import { tiePrices } from './price-ties';
 import { inReadingOrder } from './reading-order';
 import { readsRightToLeft } from './scripts';
@@ -24,6 +25,7 @@ export interface Block extends Omit<Paragraph, 'lines'> {
   lineBoxes: Box[];
   lineHeight: number;
   vertical: boolean;
+  cuts: Cut[];
 }
 
 /** A block and the prices that belong to it. */
@@ -45,17 +47,20 @@ export function turnUpright(recognition: Recognition): Recognition {
   };
 }
 
-function toBlock({ lines, ...paragraph }: Paragraph, id: string): Block {
-  const [{ kind, vertical, box }] = lines;
+function toBlock({ lines, text, align, isBodyText }: Paragraph, id: string): Block {
+  const { kind, vertical, cuts, box } = lines[0];
   const lineBoxes = lines.map((line) => line.box);
   return {
-    ...paragraph,
     id,
+    text,
+    align,
+    isBodyText,
     kind,
     box: lines.length > 1 ? boxAround(lineBoxes.flatMap(cornersOf), mainAngle(lineBoxes)) : box,
     lineBoxes,
-    lineHeight: median(lineBoxes.map(({ height }) => height)),
+    lineHeight: lines.length > 1 ? median(lineBoxes.map(({ height }) => height)) : box.height,
     vertical,
+    cuts,
   };
 }
 
@@ -76,7 +81,7 @@ function sortRows(rows: Row[], pieces: Piece[], rightToLeft: boolean): Row[] {
 
   const placed = rows.map((row) => {
     const { block, prices } = row;
-    const along = (a: Block) => boundsIn(page, [a.box]).left * (rightToLeft ? -1 : 1);
+    const along = (a: Block) => boundsOfBox(page, a.box).left * (rightToLeft ? -1 : 1);
     prices.sort((a, b) => along(a) - along(b));
     const { left, top, right, bottom } = boundsIn(page, [block.box, ...prices.map((p) => p.box)]);
     // Readers pad their boxes, so that neighbours touch where the print does not.

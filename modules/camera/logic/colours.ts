@@ -14,7 +14,7 @@ export interface Paint {
 }
 
 /** A little above WCAG's 4.5, for the shades between two grounds. */
-const MIN_CONTRAST = 4.7;
+const MIN_CONTRAST = 4.6;
 const BLACK: Rgb = [0, 0, 0];
 const WHITE: Rgb = [255, 255, 255];
 

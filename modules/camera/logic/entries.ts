@@ -1,7 +1,7 @@
 import type { Row } from './blocks';
 import { chooseBlocks, listedRows } from './photo-text';
 import type { PhotoState } from './photo-state';
-import { setPlate, type Plate } from './plates';
+import { evenType, setPlate, type Plate } from './plates';
 import type { Slot } from './slots';
 
 /** `asPrinted` needs no translation; `untranslated` has none because the whole photo has none. */
@@ -37,7 +37,7 @@ export function entriesOf({ photo, rows, slots, translations, stage }: PhotoStat
     return plate;
   }
 
-  return listedRows(rows).map((row): Entry => {
+  const entries = listedRows(rows).map((row): Entry => {
     const { block } = row;
     const translated = translations[block.id];
     if (block.kind !== 'words') return { ...row, status: 'asPrinted' };
@@ -53,4 +53,8 @@ export function entriesOf({ photo, rows, slots, translations, stage }: PhotoStat
       plate: plateFor(block.id, translated.text),
     };
   });
+  // Type that changed with every arrival would flicker.
+  if (stage) return entries;
+  const evened = evenType(entries.flatMap(({ plate }) => plate ?? []));
+  return entries.map((entry) => (entry.plate ? { ...entry, plate: evened(entry.plate) } : entry));
 }

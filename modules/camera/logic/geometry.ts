@@ -33,15 +33,18 @@ export function clamp(value: number, least: number, most: number): number {
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
+export const ratio = (a: number, b: number) => Math.max(a, b) / Math.min(a, b);
+
 export const median = (values: number[]) =>
-  [...values].sort((a, b) => a - b)[values.length >> 1] ?? 0;
+  new Float64Array(values).sort()[values.length >> 1] ?? 0;
 
 /** The shortest turn from one direction to another. */
 export const turnBetween = (from: number, to: number) =>
   to - from - 2 * Math.PI * Math.round((to - from) / (2 * Math.PI));
 
 export function toFrame(frame: Frame, points: Point[]): Point[] {
-  const [cos, sin] = [Math.cos(frame.angle), Math.sin(frame.angle)];
+  const cos = Math.cos(frame.angle);
+  const sin = Math.sin(frame.angle);
   return points.map((point) => {
     const x = point[0] - frame.x;
     const y = point[1] - frame.y;
@@ -55,14 +58,14 @@ export function fromFrame(frame: Frame, x: number, y: number): Point {
   return [frame.x + x * cos - y * sin, frame.y + x * sin + y * cos];
 }
 
-export function cornersOf(box: Box): Corners {
-  const x = box.width / 2;
-  const y = box.height / 2;
+export function cornersOf({ x, y, width, height, angle }: Box): Corners {
+  const cos = Math.cos(angle) / 2;
+  const sin = Math.sin(angle) / 2;
   return [
-    fromFrame(box, -x, -y),
-    fromFrame(box, x, -y),
-    fromFrame(box, x, y),
-    fromFrame(box, -x, y),
+    [x - width * cos + height * sin, y - width * sin - height * cos],
+    [x + width * cos + height * sin, y + width * sin - height * cos],
+    [x + width * cos - height * sin, y + width * sin + height * cos],
+    [x - width * cos - height * sin, y - width * sin + height * cos],
   ];
 }
 
@@ -77,22 +80,30 @@ export function boundsOf(points: Point[]): Bounds {
   return bounds;
 }
 
-/** The bounds of boxes as measured from a frame. */
-export function boundsIn(frame: Frame, boxes: Box[]): Bounds {
+/** The bounds of a box as measured from a frame, with margins along and across the box. */
+export function boundsOfBox(frame: Frame, box: Box, sideways = 0, upAndDown = 0): Bounds {
   const cos = Math.cos(frame.angle);
   const sin = Math.sin(frame.angle);
+  const x = (box.x - frame.x) * cos + (box.y - frame.y) * sin;
+  const y = (box.y - frame.y) * cos - (box.x - frame.x) * sin;
+  const along = Math.abs(Math.cos(box.angle - frame.angle));
+  const across = Math.abs(Math.sin(box.angle - frame.angle));
+  const length = box.width / 2 + sideways;
+  const depth = box.height / 2 + upAndDown;
+  const halfWidth = along * length + across * depth;
+  const halfHeight = across * length + along * depth;
+  return { left: x - halfWidth, top: y - halfHeight, right: x + halfWidth, bottom: y + halfHeight };
+}
+
+/** The bounds of boxes as measured from a frame. */
+export function boundsIn(frame: Frame, boxes: Box[]): Bounds {
   const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const box of boxes) {
-    const x = (box.x - frame.x) * cos + (box.y - frame.y) * sin;
-    const y = (box.y - frame.y) * cos - (box.x - frame.x) * sin;
-    const along = Math.abs(Math.cos(box.angle - frame.angle)) / 2;
-    const across = Math.abs(Math.sin(box.angle - frame.angle)) / 2;
-    const halfWidth = along * box.width + across * box.height;
-    const halfHeight = across * box.width + along * box.height;
-    bounds.left = Math.min(bounds.left, x - halfWidth);
-    bounds.right = Math.max(bounds.right, x + halfWidth);
-    bounds.top = Math.min(bounds.top, y - halfHeight);
-    bounds.bottom = Math.max(bounds.bottom, y + halfHeight);
+    const { left, top, right, bottom } = boundsOfBox(frame, box);
+    bounds.left = Math.min(bounds.left, left);
+    bounds.right = Math.max(bounds.right, right);
+    bounds.top = Math.min(bounds.top, top);
+    bounds.bottom = Math.max(bounds.bottom, bottom);
   }
   return bounds;
 }
@@ -111,8 +122,14 @@ export const sizeOf = ({ left, top, right, bottom }: Bounds): Size => ({
 
 export function boxAt(frame: Frame, bounds: Bounds): Box {
   const { left, top, right, bottom } = bounds;
-  const [x, y] = fromFrame(frame, (left + right) / 2, (top + bottom) / 2);
-  return { x, y, width: right - left, height: bottom - top, angle: frame.angle };
+  const centre = fromFrame(frame, (left + right) / 2, (top + bottom) / 2);
+  return {
+    x: centre[0],
+    y: centre[1],
+    width: right - left,
+    height: bottom - top,
+    angle: frame.angle,
+  };
 }
 
 /** The smallest box at `angle` that holds the points. */
@@ -190,17 +207,22 @@ export function sharedArea(a: Box, b: Box): number {
   return Math.abs(sum(doubled)) / 2;
 }
 
-/** The direction that most of the boxes' length follows. */
-export function mainAngle(boxes: Box[]): number {
-  let [x, y] = [0, 0];
+export function meanAngle(boxes: Box[]): number {
+  let x = 0;
+  let y = 0;
   for (const { angle, width } of boxes) {
     x += width * Math.cos(angle);
     y += width * Math.sin(angle);
   }
-  const mean = Math.atan2(y, x);
-  const byAngle = boxes
-    .map(({ angle, width }) => ({ angle, width, turn: turnBetween(mean, angle) }))
-    .sort((a, b) => a.turn - b.turn);
+  return Math.atan2(y, x);
+}
+
+/** The direction that most of the boxes' length follows. */
+export function mainAngle(boxes: Box[]): number {
+  const mean = meanAngle(boxes);
+  const byAngle = [...boxes].sort(
+    (a, b) => turnBetween(mean, a.angle) - turnBetween(mean, b.angle),
+  );
   let rest = sum(boxes.map(({ width }) => width)) / 2;
   return byAngle.find(({ width }) => (rest -= width) <= 0)?.angle ?? 0;
 }

@@ -1,6 +1,6 @@
-import { boundsIn, turnBetween } from './geometry';
+import { boundsOfBox, clamp, ratio, turnBetween } from './geometry';
 import { indexByPlace } from './nearby';
-import { chains, type Piece } from './pieces';
+import { chains, glyphSize, type Piece } from './pieces';
 import { isAllCapitals, joinText, readsRightToLeft, SQUARE_GLYPH, UNSPACED_GLYPH } from './scripts';
 import { textWidth } from './text-width';
 import {
@@ -33,7 +33,7 @@ interface Step {
 
 function stepBetween(above: Piece, below: Piece): Step | undefined {
   if (above === below || Math.abs(turnBetween(above.box.angle, below.box.angle)) > 0.15) return;
-  const { left, top, right, bottom } = boundsIn(above.box, [below.box]);
+  const { left, top, right, bottom } = boundsOfBox(above.box, below.box);
   const half = above.box.width / 2;
   const height = Math.min(above.box.height, below.box.height);
   const middle = (top + bottom) / 2;
@@ -55,12 +55,14 @@ function stepBetween(above: Piece, below: Piece): Step | undefined {
 function findSteps(lines: Piece[]): Step[] {
   const near = indexByPlace(lines, ({ box }) => box);
   const [tops, bottoms] = [new Set<Piece>(), new Set<Piece>()];
-  return lines
-    .flatMap((above) =>
-      near(above.box, 0, 2.5 * above.box.height).flatMap(
-        (below) => stepBetween(above, below) ?? [],
-      ),
-    )
+  const steps: Step[] = [];
+  for (const above of lines) {
+    for (const below of near(above.box, 0, 2.5 * above.box.height)) {
+      const step = stepBetween(above, below);
+      if (step) steps.push(step);
+    }
+  }
+  return steps
     .sort((a, b) => a.gap - b.gap)
     .filter(({ above, below }) => {
       const free = !tops.has(above) && !bottoms.has(below);
@@ -70,8 +72,6 @@ function findSteps(lines: Piece[]): Step[] {
     });
 }
 
-const ratio = (a: number, b: number) => Math.max(a, b) / Math.min(a, b);
-const glyphSize = ({ box, text }: Piece) => box.width / textWidth(text);
 const scriptOf = (text: string) =>
   [SQUARE_GLYPH, /\p{Lo}/u, /\p{Script=Cyrillic}/u].findIndex((script) => script.test(text));
 
@@ -151,10 +151,11 @@ function joinLines(before: string, after: string): string {
   return (splitWord ? before.slice(0, -1) : before) + after;
 }
 
-/** The edge that a paragraph shares with the lines in and around it. */
+/** The edge that a paragraph shares with the lines in and around it. A step may vote twice. */
 function alignmentOf(steps: Step[], start: Alignment, hasPrice: boolean): Alignment {
-  const votes = (edge: Alignment) => steps.filter(({ shift }) => shift[edge] < 0.6).length;
-  if (hasPrice && votes('center') <= votes(start)) return start;
+  const votes = (edge: Alignment) =>
+    steps.reduce((total, { shift }) => total + clamp(1.5 - shift[edge] / 0.4, 0, 1), 0);
+  if (hasPrice) return votes('center') > votes(start) + 0.5 ? 'center' : start;
   const edges: Alignment[] = [start, 'center', start === 'left' ? 'right' : 'left'];
   const best = edges.reduce((a, b) => (votes(b) > votes(a) ? b : a));
   return votes(best) > 0 ? best : 'center';
@@ -185,10 +186,17 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
     const text = run.map((line) => line.text).reduce(joinLines);
     const before = stepTo.get(run[0]);
     const hasPrice = run.some((line) => priced.has(line));
-    const describesDish = !!before && before.gap < 0.8 && priced.has(before.above);
-    const around = [before, ...run.map((line) => stepFrom.get(line))];
+    const earlier = before && stepTo.get(before.above);
+    // Where priced lines follow one another, a line without a price is another item.
+    const describesDish =
+      !!before &&
+      before.gap < 0.8 &&
+      priced.has(before.above) &&
+      !(earlier && priced.has(earlier.above));
+    const own = run.slice(1).map((line) => stepTo.get(line));
+    const around = [before, ...own, ...own, stepFrom.get(run.at(-1) ?? run[0])];
     const align = alignmentOf(
-      around.flatMap((step) => step ?? []),
+      around.filter((step) => step !== undefined),
       readsRightToLeft(text) ? 'right' : 'left',
       hasPrice,
     );

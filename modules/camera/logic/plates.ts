@@ -1,6 +1,6 @@
 import type { Paint } from './colours';
 import { cutText, fitText, LEADING, toUnits, type SetText, type Unit } from './fit-text';
-import { boxAt, clamp, sizeOf, turned, type Bounds, type Box, type Size } from './geometry';
+import { boxAt, clamp, median, sizeOf, turned, type Bounds, type Box, type Size } from './geometry';
 import type { Alignment } from './paragraphs';
 import type { Slot } from './slots';
 
@@ -12,14 +12,19 @@ export interface Plate extends Pick<SetText, 'lines' | 'fontSize' | 'cut'> {
   inset: number;
   paint: Paint;
   weight: Slot['weight'];
+  /** The size of the print that it replaces. */
+  printSize: number;
 }
 
 /** As a share of the photo's long side: still legible at the closest zoom. */
 const SMALLEST_TYPE = 1 / 200;
 /** As shares of the print's size: how far type shrinks before its plate may spread further. */
 const SHRINK_IN_COVER = 0.75;
-const SHRINK_ON_GROUND = 0.42;
+const SHRINK_ON_GROUND = 0.36;
 const SHRINK_IN_ROOM = 0.25;
+
+/** A plate this much wider than its print still reads as lying on it. */
+const MODEST_SPREAD = 1.22;
 
 /** Fine print may go below the photo's smallest type, and a headline may not come near it. */
 const smallestType = ({ fontSize }: Slot, photo: Size) =>
@@ -79,11 +84,21 @@ function place(slot: Slot, text: SetText, limits: Bounds): Plate {
   );
   const { lines, fontSize, cut } = text;
   const box = boxAt(block.box, { left, top, right, bottom });
-  return { box, lines, fontSize, cut, align: block.align, inset, paint, weight };
+  return {
+    box,
+    lines,
+    fontSize,
+    cut,
+    align: block.align,
+    inset,
+    paint,
+    weight,
+    printSize: slot.fontSize,
+  };
 }
 
-/** Stays on the print if it can, then spreads over plain ground, then over whatever is free. */
-function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
+/** Stays on the print if it can, and then spreads over the plain ground around it. */
+function setOnSign(slot: Slot, units: Unit[], least: number): Plate | undefined {
   const { room, fontSize } = slot;
   // Print without descenders has a low cover, and must not get smaller type for it.
   const [top, bottom] = stretch(
@@ -92,7 +107,7 @@ function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
     fontSize * LEADING,
     0.5,
   );
-  const cover = { ...slot.cover, top, bottom };
+  const cover = { left: slot.cover.left, top, right: slot.cover.right, bottom };
   function within(limits: Bounds, from: number, to: number) {
     const text = fitText(units, spaceIn(slot, limits), from, Math.max(to, least));
     return text && place(slot, text, limits);
@@ -100,22 +115,66 @@ function setWhole(slot: Slot, units: Unit[], least: number): Plate | undefined {
   const largest = Math.min(fontSize, sizeOf(cover).height / LEADING);
   const smaller = SHRINK_IN_COVER * largest;
   const smallest = Math.max(least, SHRINK_ON_GROUND * fontSize);
-  const onPrint = within(cover, largest, smaller);
-  if (onPrint) return onPrint;
+  const unchanged = within(cover, largest, 0.94 * largest);
+  if (unchanged) return unchanged;
+
   const ground = slot.findGround();
+  const { align, lineBoxes } = slot.block;
+  // A list keeps its margin for as long as it can.
+  const fromMargin = {
+    left: align === 'left' ? cover.left : ground.left,
+    top: ground.top,
+    right: align === 'right' ? cover.right : ground.right,
+    bottom: ground.bottom,
+  };
+  const widened = (times: number): Bounds => {
+    const [left, right] = stretch(
+      [cover.left, cover.right],
+      [fromMargin.left, fromMargin.right],
+      times * (cover.right - cover.left),
+      ANCHORS[align],
+    );
+    return { left, top, right, bottom };
+  };
   return (
-    within({ ...ground, top, bottom }, smaller, 0.66 * largest) ??
-    within(ground, smaller, smallest) ??
-    within(room, smallest, least)
+    within(widened(MODEST_SPREAD), largest, smaller) ??
+    within(widened(lineBoxes.length > 1 ? MODEST_SPREAD : Infinity), smaller, 0.66 * largest) ??
+    within(fromMargin, smaller, Math.max(smallest, 0.55 * largest)) ??
+    within(ground, 0.66 * largest, smallest)
   );
+}
+
+function setInRoom(slot: Slot, units: Unit[], least: number): Plate | undefined {
+  const largest = Math.max(least, SHRINK_ON_GROUND * slot.fontSize);
+  const text = fitText(units, spaceIn(slot, slot.room), largest, least);
+  return text && place(slot, text, slot.room);
 }
 
 export function setPlate(slot: Slot, translation: string, photo: Size): Plate {
   const units = toUnits(translation);
   const least = smallestType(slot, photo);
-  const along = setWhole(slot, units, least);
-  // Level words are easier to read than a spine's, so a wall strip gets them unless they are tiny.
-  const level = slot.block.vertical ? setWhole(turnSlot(slot), units, least) : undefined;
-  if (level && level.fontSize >= 0.6 * (along?.fontSize ?? 0)) return level;
-  return along ?? place(slot, cutText(units, spaceIn(slot, slot.room), least), slot.room);
+  for (const set of [setOnSign, setInRoom]) {
+    const along = set(slot, units, least);
+    // Level words are easier to read than a spine's, so a wall strip gets them unless they are tiny.
+    const level = slot.block.vertical ? set(turnSlot(slot), units, least) : undefined;
+    if (level && level.fontSize >= 0.6 * (along?.fontSize ?? 0)) return level;
+    if (along) return along;
+  }
+  return place(slot, cutText(units, spaceIn(slot, slot.room), least), slot.room);
+}
+
+/** How much larger than the others in its list a short translation may stay. */
+const MOST_ABOVE_PEERS = 1.08;
+
+/** Long translations shrink, so the short ones that were printed alike shrink with them. */
+export function evenType(plates: Plate[]): (plate: Plate) => Plate {
+  const peers = new Map<number, number[]>();
+  for (const { printSize, fontSize } of plates) {
+    if (!peers.get(printSize)?.push(fontSize)) peers.set(printSize, [fontSize]);
+  }
+  const limits = new Map([...peers].map(([size, set]) => [size, MOST_ABOVE_PEERS * median(set)]));
+  return (plate) => {
+    const fontSize = limits.get(plate.printSize) ?? Infinity;
+    return plate.fontSize > fontSize ? { ...plate, fontSize } : plate;
+  };
 }

@@ -1,11 +1,9 @@
-import { boundsIn, clamp, mainAngle, turnBetween, type Box } from './geometry';
-import { indexByPlace } from './nearby';
+import { boundsOfBox, clamp, mainAngle, turnBetween } from './geometry';
+import { indexByPlace, type Near } from './nearby';
 import { chains, type Piece } from './pieces';
 
 /** From each price to its dish. */
 export type PriceTies = Map<Piece, Piece>;
-
-type Near = (box: Box, sideways?: number, upAndDown?: number) => Piece[];
 
 /** In line heights: how far a price may stand from its dish, and how far off its row. */
 const MAX_DISTANCE = 45;
@@ -19,13 +17,15 @@ interface Candidate {
 }
 
 /** The pieces on one side of a price whose rows pass near it, with nothing else in between. */
-function candidatesFor(price: Piece, side: 1 | -1, near: Near): Candidate[] {
+function candidatesFor(price: Piece, side: 1 | -1, near: Near<Piece>): Candidate[] {
   const { box } = price;
   const found: Candidate[] = [];
   for (const dish of near(box, MAX_DISTANCE * box.height, 2.5 * box.height)) {
     if (dish.kind !== 'words' || Math.abs(turnBetween(dish.box.angle, box.angle)) > 0.5) continue;
-    const [cos, sin] = [Math.cos(dish.box.angle), Math.sin(dish.box.angle)];
-    const [x, y] = [box.x - dish.box.x, box.y - dish.box.y];
+    const cos = Math.cos(dish.box.angle);
+    const sin = Math.sin(dish.box.angle);
+    const x = box.x - dish.box.x;
+    const y = box.y - dish.box.y;
     const height = Math.max(box.height, dish.box.height);
     const gap = side * (x * cos + y * sin) - (dish.box.width + box.width) / 2;
     const offset = (y * cos - x * sin) / height;
@@ -43,11 +43,13 @@ function priceColumns(prices: Piece[]): Piece[][] {
   const next = new Map<Piece, Piece>();
   for (const price of prices) {
     const { box } = price;
-    const [below] = near(box, 0.5 * box.height, 3 * box.height)
-      .map((other) => ({ other, ...boundsIn(box, [other.box]) }))
-      .filter(({ top, left, right }) => top > 0 && left < box.width && right > -box.width)
-      .sort((a, b) => a.top - b.top);
-    if (below) next.set(price, below.other);
+    let nearest = Infinity;
+    for (const other of near(box, 0.5 * box.height, 3 * box.height)) {
+      const { top, left, right } = boundsOfBox(box, other.box);
+      if (top <= 0 || top >= nearest || left >= box.width || right <= -box.width) continue;
+      nearest = top;
+      next.set(price, other);
+    }
   }
   return chains(prices, next);
 }
@@ -64,7 +66,7 @@ interface Match {
  * Matches a column of prices to dishes so that no two rows cross. On a tilted or curved page a
  * price can lie nearer its neighbour's row than its own, and only the whole column shows that.
  */
-function matchColumn(column: Piece[], side: 1 | -1, near: Near): Match[] {
+function matchColumn(column: Piece[], side: 1 | -1, near: Near<Piece>): Match[] {
   const angle = mainAngle(column.map(({ box }) => box));
   let recent: Match[] = [];
   for (const price of column) {
@@ -106,12 +108,12 @@ function toTies(matches: Match[]): PriceTies {
 }
 
 /** Centred menus and wall strips print the price under the dish. */
-function dishAbove({ box }: Piece, near: Near): Piece | undefined {
+function dishAbove({ box }: Piece, near: Near<Piece>): Piece | undefined {
   return near(box, 0, 1.5 * box.height)
     .filter(({ kind }) => kind === 'words')
-    .map((dish) => ({ dish, ...boundsIn(box, [dish.box]) }))
-    .filter(({ bottom, left, right }) => bottom < 0 && left < 0 && right > 0)
-    .sort((a, b) => b.bottom - a.bottom)[0]?.dish;
+    .map((dish) => ({ dish, at: boundsOfBox(box, dish.box) }))
+    .filter(({ at }) => at.bottom < 0 && at.left < 0 && at.right > 0)
+    .sort((a, b) => b.at.bottom - a.at.bottom)[0]?.dish;
 }
 
 export function tiePrices(pieces: Piece[], rightToLeft: boolean): PriceTies {
@@ -127,6 +129,8 @@ export function tiePrices(pieces: Piece[], rightToLeft: boolean): PriceTies {
     const pricesFirst = tiesOn(rightToLeft ? 1 : -1);
     if (dishesIn(pricesFirst) > dishesIn(ties)) ties = pricesFirst;
   }
+
+  if (dishesIn(ties) === prices.length) return ties;
 
   const under = prices.flatMap((price) => {
     const dish = dishAbove(price, near);

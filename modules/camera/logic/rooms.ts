@@ -1,13 +1,16 @@
-import type { Point } from '@/schemas/recognition';
 import type { Block } from './blocks';
 import {
   areaOf,
   boundsOf,
   boxAt,
+  clamp,
   partWithin,
   cornersOf,
   fromFrame,
+  boundsMeet,
+  boundsOfBox,
   ownBounds,
+  QUARTER_TURN,
   sizeOf,
   type Bounds,
   type Box,
@@ -25,11 +28,11 @@ export interface Room {
   room: Bounds;
 }
 
-type Side = keyof Bounds;
+export type Side = keyof Bounds;
 export const OUTWARD = { left: -1, right: 1, top: -1, bottom: 1 } as const;
 const OPPOSITE = { left: 'right', right: 'left', top: 'bottom', bottom: 'top' } as const;
 export const SIDES = ['right', 'left', 'bottom', 'top'] as const;
-const isSideways = (side: Side) => side === 'left' || side === 'right';
+export const isSideways = (side: Side) => side === 'left' || side === 'right';
 
 /** Keeps rounding from making neighbours overlap. */
 const CLEARANCE = 0.05;
@@ -37,33 +40,47 @@ const CLEARANCE = 0.05;
 interface Claim {
   block: Block;
   bounds: Bounds;
-  outline: Point[];
+  /** The same area, in the photo's frame. */
+  area: Box;
+  neighbours: Claim[];
+  /** It has yet to take its turn, so it is left half of what lies between. */
+  waiting: boolean;
 }
 
 function setBounds(claim: Claim, bounds: Bounds) {
   claim.bounds = bounds;
-  claim.outline = cornersOf(boxAt(claim.block.box, bounds));
+  claim.area = boxAt(claim.block.box, bounds);
+}
+
+function coverOf(block: Block): Bounds {
+  const margin = block.kind === 'words' ? 0.07 * block.lineHeight : 0;
+  const { width, height } = block.box;
+  return ownBounds({ width: width + 2.5 * margin, height: height + 2 * margin });
 }
 
 function toClaim(block: Block): Claim {
-  const margin = block.kind === 'words' ? 0.07 * block.lineHeight : 0;
-  const { width, height } = block.box;
-  const bounds = ownBounds({ width: width + 2.5 * margin, height: height + 2 * margin });
-  return { block, bounds, outline: cornersOf(boxAt(block.box, bounds)) };
+  const bounds = coverOf(block);
+  return { block, bounds, area: boxAt(block.box, bounds), neighbours: [], waiting: false };
+}
+
+/** The extent of another claim within some bounds of this one, if it reaches into them. */
+function takenBy({ area }: Claim, { block }: Claim, bounds: Bounds): Bounds | undefined {
+  if (!boundsMeet(bounds, boundsOfBox(block.box, area))) return undefined;
+  const part = partWithin(block.box, bounds, cornersOf(area));
+  return part.length > 0 ? boundsOf(part) : undefined;
 }
 
 /** Gives up `share` of the overlap with another claim, on the side where that loses least. */
 function giveWay(claim: Claim, other: Claim, share: number) {
-  const overlap = partWithin(claim.block.box, claim.bounds, other.outline);
-  if (overlap.length === 0) return;
-  const taken = boundsOf(overlap);
-  const trimmed = (side: Side, part: number): Bounds => ({
-    ...claim.bounds,
-    [side]:
-      claim.bounds[side] +
-      part * (taken[OPPOSITE[side]] - claim.bounds[side]) -
-      OUTWARD[side] * CLEARANCE,
-  });
+  const { bounds } = claim;
+  const taken = takenBy(other, claim, bounds);
+  if (!taken) return;
+  const trimmed = (side: Side, part: number) =>
+    movedTo(
+      bounds,
+      side,
+      bounds[side] + part * (taken[OPPOSITE[side]] - bounds[side]) - OUTWARD[side] * CLEARANCE,
+    );
   // A line's top and bottom are mostly margin, but its ends are print.
   const left = (side: Side) => areaOf(sizeOf(trimmed(side, 1))) * (isSideways(side) ? 0.8 : 1);
   setBounds(
@@ -75,49 +92,43 @@ function giveWay(claim: Claim, other: Claim, share: number) {
   );
 }
 
-/** How far a side can move outwards, up to `wanted`, leaving a neighbouring plate its half. */
-function freeDistance(
-  claim: Claim,
-  side: Side,
-  wanted: number,
-  others: Claim[],
-  waiting: Set<Claim>,
-) {
+/** The bounds with one side somewhere else. */
+export const movedTo = ({ left, top, right, bottom }: Bounds, side: Side, at: number): Bounds => ({
+  left: side === 'left' ? at : left,
+  top: side === 'top' ? at : top,
+  right: side === 'right' ? at : right,
+  bottom: side === 'bottom' ? at : bottom,
+});
+
+/** Moves a side out by up to `wanted`, leaving a waiting plate its half and a figure its margin. */
+function grow(claim: Claim, side: Side, wanted: number, margin: number) {
   const edge = claim.bounds[side];
-  const lane = { ...claim.bounds };
-  lane[OPPOSITE[side]] = edge;
-  lane[side] = edge + OUTWARD[side] * 2 * wanted;
+  const outer = movedTo(claim.bounds, side, edge + OUTWARD[side] * 2 * wanted);
+  const lane = movedTo(outer, OPPOSITE[side], edge);
   let free = wanted;
-  for (const other of others) {
-    const inLane = partWithin(claim.block.box, lane, other.outline);
-    if (inLane.length === 0) continue;
-    const gap = Math.abs(boundsOf(inLane)[OPPOSITE[side]] - edge);
-    const beforeFigure = other.block.kind !== 'words' && isSideways(side);
-    const usable = waiting.has(other)
-      ? gap / 2
-      : gap - (beforeFigure ? 0.3 * claim.block.lineHeight : 0);
+  for (const other of claim.neighbours) {
+    const taken = takenBy(other, claim, lane);
+    if (!taken) continue;
+    const gap = Math.abs(taken[OPPOSITE[side]] - edge);
+    const usable = other.waiting ? gap / 2 : gap - (other.block.kind === 'words' ? 0 : margin);
     free = Math.min(free, usable - CLEARANCE);
   }
-  return Math.max(0, free);
+  if (free > 0) setBounds(claim, movedTo(claim.bounds, side, edge + OUTWARD[side] * free));
 }
 
-/** The two ends of a side of the bounds, once it is moved to `at`. */
-export const edgeAt = (box: Box, bounds: Bounds, side: Side, at: number): [Point, Point] =>
-  isSideways(side)
-    ? [fromFrame(box, at, bounds.top), fromFrame(box, at, bounds.bottom)]
-    : [fromFrame(box, bounds.left, at), fromFrame(box, bounds.right, at)];
-
-function distanceToPhotoEdge({ block, bounds }: Claim, side: Side, photo: Size): number {
-  const from = edgeAt(block.box, bounds, side, bounds[side]);
-  const to = edgeAt(block.box, bounds, side, bounds[side] + OUTWARD[side]);
-  const limits = from.flatMap((point, corner) =>
-    [photo.width, photo.height].map((length, axis) => {
-      const at = point[axis] ?? 0;
-      const step = (to[corner]?.[axis] ?? at) - at;
-      return Math.abs(step) < 0.3 ? Infinity : ((step > 0 ? length : 0) - at) / step;
-    }),
+/** From the middle of a side, outwards; less than zero if that is outside the photo. */
+export function distanceToPhotoEdge(box: Box, bounds: Bounds, side: Side, photo: Size): number {
+  const sideways = isSideways(side);
+  const middle = sideways
+    ? fromFrame(box, bounds[side], (bounds.top + bounds.bottom) / 2)
+    : fromFrame(box, (bounds.left + bounds.right) / 2, bounds[side]);
+  const direction = box.angle + (sideways ? 0 : QUARTER_TURN);
+  const to = (at: number, step: number, length: number) =>
+    Math.abs(step) < 0.3 ? Infinity : ((step > 0 ? length : 0) - at) / step;
+  return Math.min(
+    to(middle[0], OUTWARD[side] * Math.cos(direction), photo.width),
+    to(middle[1], OUTWARD[side] * Math.sin(direction), photo.height),
   );
-  return Math.max(0, Math.min(...limits));
 }
 
 /** Shares the photo out among the blocks. Prices and marks keep their places, and get no room. */
@@ -128,40 +139,56 @@ export function planRooms(blocks: Block[], photo: Size): Room[] {
     isSideways(side)
       ? Math.min(12 * block.lineHeight, Math.max(block.box.width, 4 * block.lineHeight))
       : (block.vertical ? 2.5 : 1) * block.lineHeight;
-  const near = indexByPlace(claims, (claim) => ({
-    ...claim.block.box,
-    width: sizeOf(claim.bounds).width + 2 * reach(claim, 'left'),
-    height: sizeOf(claim.bounds).height + 2 * reach(claim, 'top'),
-  }));
-  const neighbours = new Map(
-    plates.map((claim) => {
-      const around = near(
-        boxAt(claim.block.box, claim.bounds),
-        reach(claim, 'left'),
-        reach(claim, 'top'),
-      );
-      return [claim, around.filter((other) => other !== claim)];
-    }),
-  );
+  const inTurn = (work: (claim: Claim) => void) => {
+    for (const claim of plates) claim.waiting = true;
+    for (const claim of plates) {
+      claim.waiting = false;
+      work(claim);
+    }
+  };
+  const near = indexByPlace(claims, (claim) => {
+    const { x, y, width, height, angle } = claim.area;
+    const grows = claim.block.kind === 'words' ? 2 : 0;
+    return {
+      x,
+      y,
+      width: width + grows * reach(claim, 'left'),
+      height: height + grows * reach(claim, 'top'),
+      angle,
+    };
+  });
 
-  const waiting = new Set(plates);
+  inTurn((claim) => {
+    const around = near(
+      claim.area,
+      reach(claim, 'left') + claim.block.lineHeight / 3,
+      reach(claim, 'top'),
+    );
+    claim.neighbours = around.filter((other) => other !== claim);
+    for (const other of claim.neighbours) giveWay(claim, other, other.waiting ? 0.5 : 1);
+  });
+  // What both of two neighbours gave up, for a third's sake, would show as a strip of print.
   for (const claim of plates) {
-    waiting.delete(claim);
-    for (const other of neighbours.get(claim) ?? [])
-      giveWay(claim, other, waiting.has(other) ? 0.5 : 1);
+    const whole = coverOf(claim.block);
+    for (const side of SIDES) {
+      const lost = OUTWARD[side] * (whole[side] - claim.bounds[side]);
+      if (lost > 0) grow(claim, side, lost, 0);
+    }
   }
   const covers = plates.map((claim) => ({ claim, cover: claim.bounds }));
 
   for (const sides of [SIDES.slice(0, 2), SIDES.slice(2)]) {
-    for (const claim of plates) waiting.add(claim);
-    for (const claim of plates) {
-      waiting.delete(claim);
+    inTurn((claim) => {
       for (const side of sides) {
-        const wanted = Math.min(reach(claim, side), distanceToPhotoEdge(claim, side, photo));
-        const free = freeDistance(claim, side, wanted, neighbours.get(claim) ?? [], waiting);
-        setBounds(claim, { ...claim.bounds, [side]: claim.bounds[side] + OUTWARD[side] * free });
+        const { block, bounds } = claim;
+        const wanted = clamp(
+          distanceToPhotoEdge(block.box, bounds, side, photo),
+          0,
+          reach(claim, side),
+        );
+        grow(claim, side, wanted, isSideways(side) ? 0.3 * block.lineHeight : 0);
       }
-    }
+    });
   }
 
   return covers

@@ -12,8 +12,12 @@ export const countLetters = (text: string) => countMatches(text, /\p{L}/gu);
 
 export const hasLetters = (text: string) => /\p{L}/u.test(text);
 
-export const readsRightToLeft = (text: string) =>
-  2 * countMatches(text, /[\p{Script=Arabic}\p{Script=Hebrew}]/gu) > countLetters(text);
+const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/gu;
+
+export function readsRightToLeft(text: string): boolean {
+  const letters = countMatches(text, RIGHT_TO_LEFT);
+  return letters > 0 && 2 * letters > countLetters(text);
+}
 
 export const isAllCapitals = (text: string) =>
   /\p{Lu}.*\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text);

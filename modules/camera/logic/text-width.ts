@@ -42,3 +42,10 @@ export function textWidth(text: string): number {
   for (const glyph of text) width += glyphWidth(glyph);
   return width / 100;
 }
+
+/** The same in fixed-width type. */
+export const fixedWidth = (text: string) =>
+  [...text].reduce(
+    (width, glyph) => width + (SQUARE_GLYPH.test(glyph) ? 1 : glyphWidth(glyph) && 0.55),
+    0,
+  );

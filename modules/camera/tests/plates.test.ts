@@ -5,6 +5,7 @@ import { LEADING } from '../logic/fit-text';
 import { boundsOf, boxFromCorners, cornersOf, sharedArea } from '../logic/geometry';
 import { deviceLines, toRecognizedLines } from '../logic/ml-kit-lines';
 import { turnNeeded } from '../logic/ml-kit-merge';
+import { evenType } from '../logic/plates';
 import { toRgb } from '../logic/print';
 import { textWidth } from '../logic/text-width';
 import { keepInView, toPhotoPoint, UNZOOMED, viewportFor, zoomAt } from '../logic/viewport';
@@ -144,6 +145,49 @@ test('an Arabic translation stays where the dish was, and leaves its price showi
   expect(boundsOf(cornersOf(plates[0].box)).left).toBeCloseTo(100, -1);
 });
 
+describe('a dish and its price on one line', () => {
+  const CELL = 24;
+  /** A till's fixed-width print: each glyph is a block of ink in its own cell. */
+  function till(text) {
+    const colourAt = (x, y) => {
+      const glyph = text[Math.floor((x - 100) / CELL)] ?? ' ';
+      const inCell = (x - 100) % CELL;
+      return glyph !== ' ' && y > 108 && y < 140 && inCell > 4 && inCell < 18 ? 0 : 0xffffff;
+    };
+    const lines = [{ text, corners: rectangle(100, 100, CELL * text.length, 48) }];
+    return overlay(lines, () => 'A MUCH LONGER NAME FOR THE SAME DISH', colourAt).plates;
+  }
+
+  test.each(['MERLUZA A LA VASCA 15.10', 'PIL PIL 111.10', 'MOMO WOK 1.10', 'iii lili 88.00'])(
+    'in %s, the plate ends in the space between them',
+    (text) => {
+      const space = 100 + CELL * text.lastIndexOf(' ');
+      const { right } = boundsOf(cornersOf(till(text)[0].box));
+      expect(right).toBeGreaterThanOrEqual(space - 6);
+      expect(right).toBeLessThanOrEqual(space + CELL + 4);
+    },
+  );
+});
+
+test('a plate covers the first glyph where the reader cut through it', () => {
+  const colourAt = (x, y) =>
+    x > 100 && x < 340 && y > 108 && y < 152 && (x - 100) % 60 < 45 ? 0 : 0xffffff;
+  const { plates } = overlay(
+    [{ text: '계란찜밥', corners: rectangle(118, 100, 222, 60) }],
+    () => 'Egg',
+    colourAt,
+  );
+  expect(boundsOf(cornersOf(plates[0].box)).left).toBeLessThanOrEqual(100);
+});
+
+test('a list keeps its margin and nearly one size of type, whatever the lengths', () => {
+  const { plates } = overlay(menu(1), (text) => (text.length % 3 ? `${text} of the day` : 'Tea'));
+  const evened = plates.map(evenType(plates));
+  const spread = (values) => Math.max(...values) - Math.min(...values);
+  expect(spread(evened.map(({ box }) => box.x - box.width / 2))).toBeLessThan(1);
+  expect(spread(evened.map(({ fontSize }) => fontSize))).toBeLessThan(5);
+});
+
 describe('colours', () => {
   const [GREEN, YELLOW, SKY] = [0x0a5032, 0xfadc28, 0xa0c8fa];
   const sign = [{ text: 'Salida', corners: rectangle(500, 500, 200, 60) }];
@@ -167,6 +211,17 @@ describe('colours', () => {
       GREEN,
       GREEN,
     ]);
+  });
+
+  test('print that is half ink takes the ground of the rest of its page', () => {
+    const page = stack(['Sopa de ajo', 'Pollo asado', 'Pan con ajo'], 100, 100, { pitch: 100 });
+    const inked = (x, y) => (y > 280 ? x % 11 < 6 : y % 100 > 8 && y % 100 < 28 && x % 11 < 3);
+    const { plates } = overlay(
+      page,
+      () => 'Soup',
+      (x, y) => (inked(x, y) ? 0x202020 : 0xffffff),
+    );
+    expect(plates.map(({ paint }) => paint.grounds[1])).toEqual(page.map(() => [255, 255, 255]));
   });
 
   test('any print is given AA contrast', () => {
