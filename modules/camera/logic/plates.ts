@@ -24,7 +24,7 @@ const SHRINK_ON_GROUND = 0.36;
 const SHRINK_IN_ROOM = 0.25;
 
 /** A plate this much wider than its print still reads as lying on it. */
-const MODEST_SPREAD = 1.22;
+const MODEST_SPREAD = 1.12;
 
 /** Fine print may go below the photo's smallest type, and a headline may not come near it. */
 const smallestType = ({ fontSize }: Slot, photo: Size) =>
