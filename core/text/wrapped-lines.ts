@@ -6,8 +6,8 @@ const MIN_WRAPPED_LINE = 35;
 /** Marks the breaks where a long line runs on in lower case, towards the end of a sentence. */
 export function markWraps(text: string): string {
   let reachesEnd = false;
-  return text.split('\n').reduceRight((rest, line) => {
-    const [next = ''] = /^[^\n\u2028]*/.exec(rest) ?? [];
+  return text.split('\n').reduceRight((rest, line, at, lines) => {
+    const next = lines[at + 1] ?? '';
     reachesEnd ||= /\p{L}[.!?]/u.test(next);
     const runsOn = reachesEnd && /^\p{Ll}(?!\))/u.test(next) && line.length >= MIN_WRAPPED_LINE;
     if (runsOn && / \p{L}*\p{Ll}-$/u.test(line))
