@@ -13,6 +13,7 @@ import {
 import { toParagraphs, type Paragraph } from './paragraphs';
 import { toPieces, type Cut, type Kind, type Piece } from './pieces';
 import { tiePrices } from './price-ties';
+import { bareDish, barePrice } from './prices';
 import { inReadingOrder } from './reading-order';
 import { readsRightToLeft } from './scripts';
 
@@ -66,7 +67,7 @@ function toBlock({ lines, text, align, isBodyText }: Paragraph, id: string): Blo
 
 const alone = (piece: Piece): Paragraph => ({
   lines: [piece],
-  text: piece.text,
+  text: piece.kind === 'price' ? barePrice(piece.text) : piece.text,
   align: 'center',
   isBodyText: false,
 });
@@ -113,7 +114,10 @@ export function groupLines(lines: RecognizedLine[]): Row[] {
     },
   );
   for (const [price, dish] of ties) {
-    rowOf.get(dish)?.prices.push(toBlock(alone(price), `b${made++}`));
+    const row = rowOf.get(dish);
+    if (!row) continue;
+    row.block.text = bareDish(row.block.text);
+    row.prices.push(toBlock(alone(price), `b${made++}`));
   }
   return sortRows(rows, pieces, rightToLeft);
 }

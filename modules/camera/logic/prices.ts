@@ -19,6 +19,13 @@ const ANY_PRICE = new RegExp(
 
 const withoutLeaders = (text: string) => text.replace(LEADERS, '');
 
+/** A reader takes in some of the dots that lead from a dish to its price. ".99" keeps its own. */
+export const barePrice = (text: string) =>
+  text.replace(/^(?!\.\d\d$)[\s.·…_•|:]+|(?<=[\p{Nd}\p{Sc}])[\s.·…_•|]+$/gu, '');
+
+/** One dot right after a word may shorten it, so it stays. */
+export const bareDish = (text: string) => text.replace(/(?<![\s.·…_])(?:[\s.·…_]{2,}|[·…_])$/u, '');
+
 export const isPrice = (text: string) =>
   !/\p{Nd}{8}|^0\d/u.test(text) &&
   (WHOLE_PRICE.test(text) || WHOLE_PRICE.test(withoutLeaders(text)));

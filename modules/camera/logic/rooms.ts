@@ -53,9 +53,9 @@ function setBounds(claim: Claim, bounds: Bounds) {
 }
 
 function coverOf(block: Block): Bounds {
-  const margin = block.kind === 'words' ? 0.07 * block.lineHeight : 0;
+  const margin = block.kind === 'words' ? 0.045 * block.lineHeight : 0;
   const { width, height } = block.box;
-  return ownBounds({ width: width + 2.5 * margin, height: height + 2 * margin });
+  return ownBounds({ width: width + 3.5 * margin, height: height + 2 * margin });
 }
 
 function toClaim(block: Block): Claim {

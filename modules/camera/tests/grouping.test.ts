@@ -251,3 +251,21 @@ test('no letter or digit is lost or repeated, wherever the lines lie', () => {
     { seed: 2, numRuns: 100 },
   );
 });
+
+test('the dots that lead to a price are part of neither dish nor price', () => {
+  const rows = [
+    ['Sopa de ajo .', '.180,00'],
+    ['Cocido ..', '…15,00 €.'],
+    ['Pan y mant.', '.99'],
+    ['Flan…', '.. 4,-'],
+  ].flatMap(([dish, price], row) => [
+    line(dish, 100, 100 + 60 * row),
+    line(price, 700, 100 + 60 * row, { anchor: 1 }),
+  ]);
+  expect(textsOf(rows)).toEqual([
+    'Sopa de ajo  180,00',
+    'Cocido  15,00 €',
+    'Pan y mant.  .99',
+    'Flan  4,-',
+  ]);
+});
