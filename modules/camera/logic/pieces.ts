@@ -16,7 +16,7 @@ import {
   type Box,
 } from './geometry';
 import { indexByPlace } from './nearby';
-import { endsInNumber, isPrice, splitAtPrices } from './prices';
+import { endsInNumber, isPrice, partFromPrice, splitAtPrices } from './prices';
 import { joinText, readsRightToLeft, SQUARE_GLYPH } from './scripts';
 import { fixedWidth, textWidth } from './text-width';
 
@@ -53,7 +53,7 @@ function closeUpLetters(text: string): string {
 }
 
 function toPiece(line: RecognizedLine): Piece {
-  const text = line.text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const text = partFromPrice(line.text.normalize('NFC').replace(/\s+/g, ' ').trim());
   const box = boxFromCorners(line.corners);
   const vertical = text.length > 1 && box.height > 1.4 * box.width && SQUARE_GLYPH.test(text);
   return { text, kind: kindOf(text), box: vertical ? turned(box, 1) : box, vertical, cuts: [] };

@@ -28,7 +28,7 @@ export const bareDish = (text: string) => text.replace(/(?<![\s.·…_])(?:[\s.�
 
 export const isPrice = (text: string) =>
   !/\p{Nd}{8}|^0\d/u.test(text) &&
-  (WHOLE_PRICE.test(text) || WHOLE_PRICE.test(withoutLeaders(text)));
+  (WHOLE_PRICE.test(barePrice(text)) || WHOLE_PRICE.test(withoutLeaders(text)));
 
 /** Without a currency or decimals, a number may as well be a room, a year or a platform. */
 const isBareNumber = (text: string) => /^[\p{Nd} /–-]+$/u.test(text);
@@ -39,6 +39,10 @@ export interface Span {
   start: number;
   end: number;
 }
+
+/** Readers skip leader dots, and can then run a dish into its price: "Cordero110,00". */
+export const partFromPrice = (text: string) =>
+  text.replace(/(?<=\p{L}{3})(?<=\p{Ll})(?=\d+[.,]\d\d(?: ?\p{Sc})?$)/u, ' ');
 
 export const endsInNumber = (text: string) => /\p{Nd}\P{L}{0,3}$/u.test(text);
 

@@ -269,3 +269,7 @@ test('the dots that lead to a price are part of neither dish nor price', () => {
     'Flan  4,-',
   ]);
 });
+
+test('a price that was read without a space before it is still a price', () => {
+  expect(textsOf([line('Rabo de toro12.00', 100, 100)])).toEqual(['Rabo de toro  12.00']);
+});
