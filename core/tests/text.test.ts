@@ -239,3 +239,18 @@ test('English answered with other English is a failure, but a name may pass thro
   const titled = 'Il a lu The Lord of the Rings.';
   assert.equal(await answering('He read The Lord of the Rings.', titled), titled);
 });
+
+test('so is any language that should have become English, but a dish may keep its name', async () => {
+  const intoEnglish = async (source, text, answer) =>
+    (await through(() => answer, text, source)).output;
+  await assert.rejects(
+    intoEnglish('es', 'La sala es tranquila.', 'El hotel está muy limpio.'),
+    TranslationRejected,
+  );
+  await assert.rejects(
+    intoEnglish('de', 'Das Zimmer ist ruhig.', 'Das Hotel ist sauber und nicht teuer.'),
+    TranslationRejected,
+  );
+  const dish = 'Paella de la huerta, large portion';
+  assert.equal(await intoEnglish('es', 'Paella de la huerta, ración grande', dish), dish);
+});

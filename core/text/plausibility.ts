@@ -13,37 +13,40 @@ const LOOP = /(\p{L}\P{Nd}{1,60}?)\1{3,}/u;
 const loops = (text: string) =>
   LOOP.test(`${text.toLowerCase().replace(/[^\p{L}\p{M}\p{Nd}]+/gu, ' ')} `);
 
-const wordsOf = (text: string) => new Set(text.toLowerCase().match(/\p{L}+/gu));
-const missingFrom = (a: Set<string>, b: Set<string>) =>
-  [...b].filter((word) => !a.has(word)).length;
+interface Pair {
+  source: string;
+  target: string;
+}
 
-/** t5-small now and then answers English with another English sentence. Names merely pass through. */
-function isOtherEnglish(source: string, output: string, target: string): boolean {
-  const [before, after] = [wordsOf(source), wordsOf(output)];
-  if (missingFrom(after, before) === 0 || missingFrom(before, after) < 2) return false;
-  const cluesFor = cluesIn(output.toLowerCase());
+const wordsOf = (text: string) => new Set(text.toLowerCase().match(/[\p{L}\p{M}]+/gu));
+const missingFrom = (a: Set<string>, b: Set<string>) => [...b].filter((word) => !a.has(word));
+
+/**
+ * A model now and then answers with another sentence of the source's language. Names and dishes
+ * merely pass through, so only the words that the output adds can show this. One side must be
+ * English: between close relatives, such as Hindi and Marathi, everyday words prove nothing.
+ */
+function isRewording(text: string, output: string, { source, target }: Pair): boolean {
+  if (![source, target].includes('en') || !hasProfile(target)) return false;
+  const [before, after] = [wordsOf(text), wordsOf(output)];
+  const added = missingFrom(before, after);
+  if (missingFrom(after, before).length === 0 || added.length < 2) return false;
+  const [inAdded, inWhole] = [cluesIn(added.join(' ')), cluesIn(output.toLowerCase())];
   return (
-    cluesFor('en').words >= 2 &&
-    cluesFor(target).words === 0 &&
-    !/[^\p{sc=Latin}\P{L}]/u.test(output)
+    inAdded(source).words > 0 &&
+    inAdded(source).foreignLetters === 0 &&
+    inWhole(source).words >= 2 &&
+    inWhole(target).words === 0
   );
 }
 
-export function requirePlausible(
-  source: string,
-  output: string,
-  pair: { source: string; target: string },
-): void {
+export function requirePlausible(source: string, output: string, pair: Pair): void {
   if (!/[\p{L}\p{N}]/u.test(output)) throw new TranslationRejected('The translation was empty.');
   const tooLong = weightOf(output) > MAX_GROWTH * weightOf(source) + SHORT_TEXT_ALLOWANCE;
   if (tooLong || (loops(output) && !loops(source))) {
     throw new TranslationRejected('The translation ran on without end.');
   }
-  if (
-    pair.source === 'en' &&
-    hasProfile(pair.target) &&
-    isOtherEnglish(source, output, pair.target)
-  ) {
-    throw new TranslationRejected('The answer was still in English.');
+  if (isRewording(source, output, pair)) {
+    throw new TranslationRejected('The answer was still in the language of the text.');
   }
 }
