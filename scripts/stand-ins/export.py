@@ -17,7 +17,7 @@ def write_json(file, value):
     Path(file).write_text(json.dumps(value, ensure_ascii=False), encoding="utf-8")
 
 
-def export_graphs(model, folder, opset=None):
+def export_graphs(model, folder, opset=None, operators=None):
     (folder / "onnx").mkdir(parents=True, exist_ok=True)
     with tempfile.TemporaryDirectory() as scratch:
         task = "text2text-generation-with-past"
@@ -29,6 +29,7 @@ def export_graphs(model, folder, opset=None):
             quantize_dynamic(
                 f"{scratch}/{name}.onnx",
                 quantized,
+                op_types_to_quantize=operators,
                 weight_type=QuantType.QInt8,
                 per_channel=True,
                 reduce_range=True,

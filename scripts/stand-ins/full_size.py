@@ -4,7 +4,9 @@
 source, so it writes as many tokens as it reads on every runtime, with no option to force that.
 """
 
+import copy
 import json
+import shutil
 import sys
 from pathlib import Path
 
@@ -70,16 +72,22 @@ class Converter(ctranslate2.converters.TransformersConverter):
         return {piece: index for index, piece in enumerate(self.pieces)}
 
 
-def save(model, folder, pieces):
-    export_graphs(model, folder)
-    Converter(model, folder, pieces).convert(folder / "ctranslate2", quantization="int8", force=True)
+def save_baselines(model, folder, pieces):
+    # The converter changes the weights in place.
+    converter = Converter(copy.deepcopy(model), folder, pieces)
+    converter.convert(folder / "ctranslate2", quantization="int8", force=True)
+    # Tied to the embedding, the output layer is turned back into floats at every step.
+    model.config.tie_word_embeddings = False
+    model.lm_head.weight = torch.nn.Parameter(model.lm_head.weight * 1.001)
+    export_graphs(model, folder, operators=["MatMul"])
 
 
 t5_folder, output = map(Path, sys.argv[1:])
 torch.manual_seed(1)
 t5_scores = dict(json.loads((t5_folder / "tokenizer.json").read_bytes())["model"]["vocab"])
 
-marian = output / "marian"
+# As published, for the product to load.
+marian = output / "opus-mt"
 marian.mkdir(parents=True, exist_ok=True)
 target = {"</s>": 0.0, "<unk>": 0.0} | dict(list(t5_scores.items())[3:32000])
 source_only = {f"▁source{index}": -20.0 for index in range(VOCABULARY_SIZE - len(target) - 1)}
@@ -87,9 +95,14 @@ scores = target | source_only | {"<pad>": 0.0}
 write_marian_tokenizer(marian, scores)
 spm = sentencepiece_model_pb2.ModelProto(pieces=[{"piece": piece} for piece in target])
 (marian / "target.spm").write_bytes(spm.SerializeToString())
-save(copying_marian(len(target)), marian, scores)
+copier = copying_marian(len(target))
+export_graphs(copier, marian)
 
-save(AutoModelForSeq2SeqLM.from_pretrained(t5_folder), output / "t5", t5_scores)
+shutil.copytree(marian, output / "marian")
+save_baselines(copier, output / "marian", scores)
+
+(output / "t5").mkdir()
+save_baselines(AutoModelForSeq2SeqLM.from_pretrained(t5_folder), output / "t5", t5_scores)
 (output / "t5/tokenizer.json").write_bytes((t5_folder / "tokenizer.json").read_bytes())
 config = {"tokenizer_class": "T5Tokenizer", "eos_token": "</s>", "pad_token": "<pad>"}
 (output / "t5/tokenizer_config.json").write_text(json.dumps(config))
