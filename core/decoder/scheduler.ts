@@ -12,7 +12,7 @@ export interface Prompt extends Rules {
   source: number[];
 }
 
-interface Task extends Prompt, Urgency {
+interface Task extends Prompt, Pick<Urgency, 'signal'> {
   /** The step at which it is due to start. */
   turn: number;
   /** Set once greedy decoding has gone astray. */
@@ -33,10 +33,10 @@ const MAX_FORKED_ROWS = 2 * MAX_ROWS;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
 
-const byTurn = (a: Task, b: Task) =>
-  Number(b.pro ?? false) - Number(a.pro ?? false) ||
-  a.turn - b.turn ||
-  a.source.length - b.source.length;
+/** Pro overtakes the free sentences that came fewer steps before it, so none waits for ever. */
+const PRO_LEAD_STEPS = 100;
+
+const byTurn = (a: Task, b: Task) => a.turn - b.turn || a.source.length - b.source.length;
 
 function fail(task: Task, error: unknown): void {
   task.settled = true;
@@ -72,9 +72,9 @@ export class Scheduler {
     // A long text is due a batch at a time, so that a later caller's sentence need not wait for it.
     const earlier = this.arrivals.get(signal) ?? 0;
     this.arrivals.set(signal, earlier + 1);
-    const turn = this.steps + earlier - (earlier % MAX_ROWS);
+    const turn = this.steps + earlier - (earlier % MAX_ROWS) - (pro ? PRO_LEAD_STEPS : 0);
     return new Promise((resolve, reject) => {
-      this.waiting.push({ ...prompt, turn, settled: false, signal, pro, resolve, reject });
+      this.waiting.push({ ...prompt, turn, settled: false, signal, resolve, reject });
       // Not at once, so that a caller's other sentences are in the first batch too.
       this.running ??= Promise.resolve().then(() => this.drain());
     });

@@ -50,6 +50,16 @@ test("a sentence does not wait for the whole of another caller's long text", asy
   assert.ok(started.indexOf(2) < 40);
 });
 
+test('a free sentence is not held up for ever by a stream of Pro sentences', async () => {
+  let steps = 0;
+  const pro = () => send(1, 3, { pro: true, signal: { aborted: false } }).catch(() => undefined);
+  const { scheduler, send } = copier(() => ++steps < 300 && Array.from({ length: 9 }, pro));
+  Array.from({ length: 40 }, pro);
+  await send(2, 3);
+  assert.ok(steps > 50 && steps < 200, `${steps}`);
+  await scheduler.close();
+});
+
 test('work stops at the step after its caller leaves', async () => {
   const signal = { aborted: false };
   let steps = 0;

@@ -1,4 +1,5 @@
 import PQueue from 'p-queue';
+import { Admission } from '@/backend/engines/admission';
 import { busy } from '@/backend/engines/failures';
 import type { Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
@@ -9,8 +10,9 @@ import { polishSpanish } from './senses';
 
 /** Enough to keep every stage of a pipeline busy, and few enough for Pro to overtake. */
 const IN_FLIGHT = 16;
-/** A few seconds' worth, and more than the sentences of one full text or photo. */
-const MAX_WAITING = 2_500;
+const USUAL_CHARACTERS_PER_SECOND = 20_000;
+/** Pro overtakes the free sentences that came less than this before it, so none waits for ever. */
+const PRO_LEAD_MS = 2_000;
 
 export interface Apertium extends SentenceEngine {
   /** The installed pairs, and those through one other language. */
@@ -23,6 +25,7 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
   const chains = chainsOf(installedModes(modeFolders));
   const running = new Map<Mode, Pipeline>();
   const queue = new PQueue({ concurrency: IN_FLIGHT });
+  const admission = new Admission(USUAL_CHARACTERS_PER_SECOND);
   let stops = 0;
 
   function pipelineFor(mode: Mode) {
@@ -34,8 +37,6 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
   async function translate(sentence: string, { source, target }: Pair, job: Job) {
     const chain = chains.find((one) => one.source === source && one.target === target);
     if (!chain) throw new Failure('unsupported_language', 'This pair is not installed.');
-    // Pro goes first, so free work is refused long before it can take Pro's places.
-    if (queue.size >= MAX_WAITING * (job.pro ? 2 : 1)) throw busy();
     const stopsBefore = stops;
     async function step(mode: Mode, text: string) {
       job.signal.throwIfAborted();
@@ -49,7 +50,10 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
         text = await step(mode, text).catch(() => step(mode, text));
       return target === 'es' ? polishSpanish(text) : text;
     }
-    return queue.add(work, { priority: job.pro ? 1 : 0, throwOnTimeout: true });
+    const priority = (job.pro ? PRO_LEAD_MS : 0) - performance.now();
+    return admission.run(job, sentence.length, () =>
+      queue.add(work, { priority, throwOnTimeout: true }),
+    );
   }
 
   return {

@@ -1,10 +1,10 @@
+import { Admission } from '@/backend/engines/admission';
 import { EngineProcess } from '@/backend/engines/engine-process';
 import { busy, translationFailed } from '@/backend/engines/failures';
 import { backgroundJob, type Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
 import type { Log } from '@/backend/log';
-import { admitted } from './admission';
 import type { RunnableFiles } from './model-cache';
 import type { NeuralModel } from './model-config';
 import type { NeuralPart, NeuralRequest, Sentence } from './protocol';
@@ -34,6 +34,8 @@ const host = new EngineProcess<NeuralRequest, number, NeuralPart>({
 const loadedIds = new Set<number>();
 let nextId = 0;
 
+/** About what a pair model translates in a second on two cores. */
+const admission = new Admission(3_000);
 const COST_PER_CHARACTER = { t5: 1, marian: 1, m2m100: 8 };
 
 export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralEngine {
@@ -87,19 +89,14 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
 
   async function send(waiting: Waiting[], job: Job) {
     const sentences = waiting.map(({ text, pair }) => ({ text, pair }));
-    const costs = sentences.map(({ text }) => text.length * COST_PER_CHARACTER[model.architecture]);
-    const cost = costs.reduce((sum, part) => sum + part);
     const opened = await load();
     if (opened.id !== id) throw busy();
-    const call = (admittedJob: Job, heard: (cost: number) => void) =>
-      host.call({ kind: 'translate', ...opened, sentences }, admittedJob, ({ index, text }) => {
-        heard(costs[index]!);
+    try {
+      await host.call({ kind: 'translate', ...opened, sentences }, job, ({ index, text }) => {
         if (text !== undefined) return waiting[index]?.resolve(text);
         const failure = opened.id === id ? translationFailed() : busy();
-        waiting[index]?.reject(admittedJob.signal.reason ?? failure);
+        waiting[index]?.reject(job.signal.reason ?? failure);
       });
-    try {
-      await admitted(job, cost, call);
     } catch (error) {
       // A restarted process may find the files damaged. The next call then prepares them again.
       if (isUnloadable(error)) stop();
@@ -120,14 +117,15 @@ export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralE
 
   return {
     translate: (text: string, { source, target }: Pair, job: Job) =>
-      new Promise((resolve, reject) => {
-        (gathering.get(job.signal) ?? gather(job)).push({
-          text,
-          pair: { source, target },
-          resolve,
-          reject,
-        });
-      }),
+      admission.run(
+        job,
+        text.length * COST_PER_CHARACTER[model.architecture],
+        () =>
+          new Promise<string>((resolve, reject) => {
+            const sentence = { text, pair: { source, target }, resolve, reject };
+            (gathering.get(job.signal) ?? gather(job)).push(sentence);
+          }),
+      ),
     load: async () => void (await load()),
     memoryBytes: () => memoryBytes,
     stop,

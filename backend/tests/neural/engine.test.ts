@@ -97,15 +97,16 @@ test('failures reach only their own caller', async (t) => {
 
 test('a full queue refuses free users and still serves Pro', async (t) => {
   const engine = start(t, copyStandIn('opus-mt-en-es'));
-  const job = backgroundJob();
-  const flood = Array.from({ length: 400 }, () =>
-    engine.translate('Sorry, the library is very far from here.', job),
+  const flood = Promise.allSettled(
+    Array.from({ length: 1000 }, () =>
+      engine.translate('Sorry, the library is very far from here.'),
+    ),
   );
   const free = engine.translate('Soup');
   const pro = engine.translate('Soup', { ...backgroundJob(), pro: true });
   await assert.rejects(free, { code: 'busy' });
   assert.equal(await pro, 'Sopa');
-  await Promise.allSettled(flood);
+  await flood;
   assert.equal(await engine.translate('Soup'), 'Sopa');
 });
 
