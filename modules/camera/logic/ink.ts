@@ -108,7 +108,8 @@ export function fitToInk(
     let clear = 0;
     for (let inset = step; inset <= MOST_PADDING * size; inset += step) {
       const share = shareAt(side, inset);
-      if (share === 0) clear = inset;
+      // A swatch's pixel can look clear with the tip of a stroke in it.
+      if (share === 0) clear = inset - grain / 2;
       else if (isSideways(side) || share < SOLID) break;
     }
     return clear;
