@@ -6,6 +6,8 @@ export const BEAM_WIDTH = 4;
 const HOPELESS = 4;
 /** Taken from a path with a doubtful start, which the model rates too highly. */
 const DOUBT = 1;
+/** Taken for each token that an answer falls short, since saying less is always likelier. */
+const SHORTFALL = 1;
 /** A loop's unit is a word or a phrase. Longer ones run into the cap. */
 const MAX_LOOP_TOKENS = 16;
 
@@ -13,11 +15,13 @@ const MAX_LOOP_TOKENS = 16;
 export interface Rules {
   /** Tokens that the output must begin with. */
   opening: number[];
+  /** An output of fewer tokens has probably left something out. */
+  usualLength: number;
   /** An output that reaches this many tokens has run away. */
   cap: number;
   /** Whether greedy decoding, having written this, is better given up for a search. */
   isDoubtful(written: number[]): boolean;
-  /** Whether this, if it ended here, would say anything. */
+  /** Whether this, if it ended here, would be a translation. */
   isAnswer(written: number[]): boolean;
 }
 
@@ -26,19 +30,22 @@ export interface Path extends Row {
   score: number;
 }
 
-/** Whether the tokens before `end` are one run of tokens, `times` over. */
-function repeatsAt(tokens: number[], end: number, times: number): boolean {
-  for (let unit = 1; unit <= MAX_LOOP_TOKENS && unit * times <= end; unit++) {
-    let at = end - unit * (times - 1);
+/** Whether the tokens before `end` are one run twice over, and then `more` of it again. */
+function repeatsAt(tokens: number[], end: number, more = 0): boolean {
+  for (let unit = 1; unit <= MAX_LOOP_TOKENS && 2 * unit + more <= end; unit++) {
+    let at = end - unit - more;
     while (at < end && tokens[at] === tokens[at - unit]) at++;
     if (at === end) return true;
   }
   return false;
 }
 
-/** "No, no, no" and "1,000,000,000" repeat with good reason. */
+/**
+ * Whether a run is starting for the third time: once inside a word, a model has no way out.
+ * "No, no, no" and "1,000,000,000" repeat with good reason.
+ */
 export const endsInLoop = ({ source, written }: Row): boolean =>
-  repeatsAt(written, written.length, 3) && !source.some((_, at) => repeatsAt(source, at + 1, 2));
+  repeatsAt(written, written.length, 1) && !source.some((_, at) => repeatsAt(source, at + 1));
 
 /** The likeliest entries of one row of logits, as log-probabilities, best first. */
 export function likeliestOf(logits: Float32Array, count: number): Choice[] {
@@ -69,22 +76,28 @@ export class Beam {
   constructor(
     private readonly rules: Rules,
     private readonly endToken: number,
+    /** A first token that has already led to no answer. */
+    private readonly deadEnd?: number,
   ) {}
 
-  /** The paths to follow next, at most `width`, each with its parent. None once it is over. */
-  extend<P extends Path>(parents: P[], choicesOf: (parent: P) => Choice[], width: number) {
-    const { opening, cap, isDoubtful, isAnswer } = this.rules;
+  /** The paths to follow next, each with its parent. None once it is over. */
+  extend<P extends Path>(parents: P[], choicesOf: (parent: P) => Choice[]) {
+    const { opening, usualLength, cap, isDoubtful, isAnswer } = this.rules;
     const open: { parent: P; path: Path }[] = [];
     for (const parent of parents) {
       const forced = opening[parent.written.length - 1];
       const choices = forced === undefined ? choicesOf(parent) : [{ token: forced, score: 0 }];
       for (const { token, score } of choices) {
+        if (token === this.deadEnd && parent.written.length === opening.length + 1) continue;
         const written = [...parent.written, token];
         const doubt = isDoubtful(written) && !isDoubtful(parent.written) ? DOUBT : 0;
         const path = { source: parent.source, written, score: parent.score + score - doubt };
         if (token !== this.endToken) {
           if (written.length < cap && !endsInLoop(path)) open.push({ parent, path });
-        } else if (path.score > this.scoreToBeat && isAnswer(parent.written)) {
+          continue;
+        }
+        path.score -= SHORTFALL * Math.max(0, usualLength - parent.written.length);
+        if (path.score > this.scoreToBeat && isAnswer(parent.written)) {
           this.answer = { ...path, written: parent.written };
         }
       }
@@ -92,7 +105,7 @@ export class Beam {
     open.sort((a, b) => b.path.score - a.path.score);
     // Scores only fall, so a path that is behind the answer stays behind.
     const least = Math.max(this.scoreToBeat, (open[0]?.path.score ?? 0) - HOPELESS);
-    return open.slice(0, width).filter(({ path }) => path.score > least);
+    return open.slice(0, BEAM_WIDTH).filter(({ path }) => path.score > least);
   }
 
   private get scoreToBeat(): number {

@@ -1,3 +1,4 @@
+import { staysInSource } from '@/core/text/plausibility';
 import { BuiltBatch } from './built-batch';
 import { DecoderError } from './errors';
 import { modelCardSchema } from './model';
@@ -61,12 +62,16 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
     const prompt = {
       source: [...lead, ...text.ids, card.endToken],
       opening,
+      usualLength: text.ids.length,
       cap: outputCap(text.ids.length),
       isDoubtful: (written: number[]) =>
         written.length <= OPENING_TOKENS &&
         FALSE_START.test(vocabulary.decode(written)) &&
         /^\p{L}/u.test(sentence),
-      isAnswer: (written: number[]) => isLegible(vocabulary.decode(written)),
+      isAnswer(written: number[]) {
+        const output = vocabulary.decode(written);
+        return isLegible(output) && !staysInSource(sentence, output, pair);
+      },
     };
     const output = vocabulary.decode(await scheduler.generate(prompt, urgency));
     const translation = text.restore(

@@ -1,4 +1,4 @@
-import { Beam, BEAM_WIDTH, endsInLoop, type Path, type Rules } from './beam';
+import { Beam, endsInLoop, type Path, type Rules } from './beam';
 import { DecoderError } from './errors';
 import type { ModelCard } from './model';
 import { longest, type Batch, type Branching, type Row } from './runtime';
@@ -27,9 +27,8 @@ interface TaskRow extends Path {
   task: Task;
 }
 
+/** No sentence joins past this, though searches may fork more. */
 const MAX_ROWS = 32;
-/** Searches may fork a full batch up to this. */
-const MAX_FORKED_ROWS = 2 * MAX_ROWS;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
 
@@ -141,7 +140,8 @@ export class Scheduler {
       ? !task.isAnswer(written)
       : ranAway || endsInLoop(row) || task.isDoubtful(written);
     if (astray && maySearch) {
-      task.beam = new Beam(task, this.card.endToken);
+      const deadEnd = ended ? written[task.opening.length + 1] : undefined;
+      task.beam = new Beam(task, this.card.endToken, deadEnd);
       // The row keeps its encoded source, and its past is written over.
       row.written = [this.card.startToken];
     } else if (ended) finish(task, written);
@@ -158,8 +158,7 @@ export class Scheduler {
     });
     const dropped = new Set<TaskRow>();
     for (const [task, rows] of searched) {
-      const room = rows.length + Math.max(0, MAX_FORKED_ROWS - batch.rows.length);
-      const next = task.beam!.extend(rows, choicesOf, Math.min(BEAM_WIDTH, room));
+      const next = task.beam!.extend(rows, choicesOf);
       for (const row of rows) dropped.add(row);
       for (const { parent, path } of next) {
         // A parent's first child takes over its row.

@@ -8,7 +8,10 @@ const [START, END, DOUBTFUL] = [-1, 0, 9];
 const SEED = { seed: 1 };
 
 /** `chances` gives the probability of each token after the last one written. */
-function model(chances: Record<number, Record<number, number>>, { searchable = true } = {}) {
+function model(
+  chances: Record<number, Record<number, number>>,
+  { searchable = true, usualLength = 1 } = {},
+) {
   const choicesOf = (row) =>
     Object.entries(chances[row.written.at(-1)])
       .map(([token, chance]) => ({ token: Number(token), score: Math.log(chance) }))
@@ -21,12 +24,13 @@ function model(chances: Record<number, Record<number, number>>, { searchable = t
     retire: (isDone) => void (batch.rows = batch.rows.filter((row) => !isDone(row))),
     branching: searchable && {
       step: async () => ({ likeliest: await batch.step(), choicesOf }),
-      fork: (_, child) => assert.ok(batch.rows.push(child) <= 64),
+      fork: (_, child) => batch.rows.push(child),
     },
   };
   const scheduler = new Scheduler({ startToken: START, endToken: END } as any, () => batch as any);
   const rules = {
     opening: [],
+    usualLength,
     cap: 20,
     isDoubtful: (written) => written[1] === DOUBTFUL,
     isAnswer: (written) => written.length > 1,
@@ -43,9 +47,15 @@ const FALSE_START = {
 };
 
 test('a doubtful start is searched, however many sentences have one', async () => {
-  const outputs = await Promise.all(Array.from({ length: 10 }, model(FALSE_START)));
-  assert.deepEqual(outputs, Array(10).fill([2, 3]));
-  assert.equal((await Promise.all(Array.from({ length: 99 }, model(FALSE_START)))).length, 99);
+  const outputs = await Promise.all(Array.from({ length: 99 }, model(FALSE_START)));
+  assert.deepEqual(outputs, Array(99).fill([2, 3]));
+});
+
+test('a search does not prefer an answer for leaving things out', async () => {
+  const chances = { [START]: { [DOUBTFUL]: 0.4, 1: 0.3, 2: 0.2 }, [DOUBTFUL]: { [END]: 0.1 } };
+  const endings = { 1: { [END]: 1 }, 2: { 3: 1 }, 3: { [END]: 1 } };
+  assert.deepEqual(await model({ ...chances, ...endings })(), [1]);
+  assert.deepEqual(await model({ ...chances, ...endings }, { usualLength: 3 })(), [2, 3]);
 });
 
 test('graphs that give no logits keep their greedy output', async () => {
@@ -62,12 +72,12 @@ test('a loop with no way out is a runaway', async () => {
   await assert.rejects(model({ [START]: { 1: 1 }, 1: { 1: 1 } })(), { fault: 'runaway' });
 });
 
-test('a run written three times is a loop, unless the source repeats too', () => {
+test('a run that starts a third time is a loop, unless the source repeats too', () => {
   const run = fc.uniqueArray(fc.nat(), { minLength: 1, maxLength: 10 });
   const property = fc.property(run, (unit) => {
     const twice = [START, ...unit, ...unit];
     assert.ok(!endsInLoop({ source: unit, written: twice }));
-    assert.ok(endsInLoop({ source: unit, written: [...twice, ...unit] }));
+    assert.ok(endsInLoop({ source: unit, written: [...twice, unit[0]] }));
     assert.ok(!endsInLoop({ source: twice, written: [...twice, ...unit] }));
   });
   fc.assert(property, SEED);

@@ -21,13 +21,15 @@ interface Pair {
 const wordsOf = (text: string) => new Set(text.toLowerCase().match(/[\p{L}\p{M}]+/gu));
 const missingFrom = (a: Set<string>, b: Set<string>) => [...b].filter((word) => !a.has(word));
 
+/** Between close relatives, such as Hindi and Marathi, everyday words prove nothing. */
+const canTell = ({ source, target }: Pair) => [source, target].includes('en') && hasProfile(target);
+
 /**
  * A model now and then answers with another sentence of the source's language. Names and dishes
- * merely pass through, so only the words that the output adds can show this. One side must be
- * English: between close relatives, such as Hindi and Marathi, everyday words prove nothing.
+ * merely pass through, so only the words that the output adds can show this.
  */
 function isRewording(text: string, output: string, { source, target }: Pair): boolean {
-  if (![source, target].includes('en') || !hasProfile(target)) return false;
+  if (!canTell({ source, target })) return false;
   const [before, after] = [wordsOf(text), wordsOf(output)];
   const added = missingFrom(before, after);
   if (missingFrom(after, before).length === 0 || added.length < 2) return false;
@@ -38,6 +40,17 @@ function isRewording(text: string, output: string, { source, target }: Pair): bo
     inWhole(source).words >= 2 &&
     inWhole(target).words === 0
   );
+}
+
+/** Whether a model should try again: it reworded its text, or gave back most of a whole sentence. */
+export function staysInSource(text: string, output: string, pair: Pair): boolean {
+  const before = wordsOf(text);
+  const kept = [...wordsOf(output)].filter((word) => before.has(word));
+  const echoed =
+    /[.?!]$/.test(text) &&
+    cluesIn(kept.join(' '))(pair.source).words >= 2 &&
+    cluesIn(output.toLowerCase())(pair.target).words === 0;
+  return (echoed && canTell(pair)) || isRewording(text, output, pair);
 }
 
 export function requirePlausible(source: string, output: string, pair: Pair): void {

@@ -42,13 +42,14 @@ test('t5-small translates, and keeps what it has no letters for', async (t) => {
   assert.match(await french.translate('Christmas is in December.'), /^Noël/);
 });
 
-test('t5-small answers short items on which greedy decoding rambles', async (t) => {
+test('t5-small answers where greedy decoding rambles or stays in English', async (t) => {
   const dir = packagePath('.test-models/google-t5/t5-small');
   const french = start(t, { dir, architecture: 't5' }, { source: 'en', target: 'fr' });
   const items = {
     'Beef stew': /b(oe|œ)uf/,
     'Duck wrap': /^[^À]+canard$/,
     'Tuna pie': /^[^À]+thon$/,
+    'The room is very quiet.': /^L.* est très/,
     Eggs: /^Œufs$/,
     'At what time does it open?': /^À quel/,
   };
