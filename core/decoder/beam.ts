@@ -1,7 +1,7 @@
 import type { Choice, Row } from './runtime';
 
 /** The most paths that a search follows at once. */
-export const BEAM_WIDTH = 4;
+const BEAM_WIDTH = 4;
 /** A choice or a path whose log-probability is this far behind the best is not what the model means. */
 const HOPELESS = 4;
 /** Taken from a path with a doubtful start, which the model rates too highly. */
@@ -47,25 +47,13 @@ function repeatsAt(tokens: number[], end: number, more = 0): boolean {
 export const endsInLoop = ({ source, written }: Row): boolean =>
   repeatsAt(written, written.length, 1) && !source.some((_, at) => repeatsAt(source, at + 1));
 
-/** The likeliest entries of one row of logits, as log-probabilities, best first. */
-export function likeliestOf(logits: Float32Array, count: number): Choice[] {
-  const best: Choice[] = [];
-  let least = -Infinity;
-  for (let token = 0; token < logits.length; token++) {
-    if (logits[token]! <= least) continue;
-    best.push({ token, score: logits[token]! });
-    best.sort((a, b) => b.score - a.score).splice(count);
-    least = best[count - 1]?.score ?? least;
-  }
-  const top = best[0]!.score;
-  let total = 0;
-  for (let token = 0; token < logits.length; token++) {
-    // The rest adds up to next to nothing, and `exp` is most of the cost.
-    if (logits[token]! > top - 12) total += Math.exp(logits[token]! - top);
-  }
-  return best
-    .filter(({ score }) => score > top - HOPELESS)
-    .map(({ token, score }) => ({ token, score: score - top - Math.log(total) }));
+/** The tokens worth following, with their log-probabilities among these. */
+export function likeliestOf(tokens: Int32Array, logits: Float32Array): Choice[] {
+  const top = Math.max(...logits);
+  const total = Math.log(logits.reduce((sum, logit) => sum + Math.exp(logit - top), 0));
+  return [...logits].flatMap((logit, at) =>
+    logit > top - HOPELESS ? [{ token: tokens[at]!, score: logit - top - total }] : [],
+  );
 }
 
 /** A beam search for the likeliest whole output that keeps the rules and does not loop. */

@@ -1,11 +1,12 @@
 import { AttentionCache } from './attention-cache';
-import { BEAM_WIDTH, likeliestOf } from './beam';
+import { likeliestOf } from './beam';
 import { HIDDEN, MAX_POSITIONS, NEVER } from './model';
 import {
   floatsOf,
   longest,
   type Batch,
   type Branching,
+  type Choice,
   type Graphs,
   type Row,
   type Tensors,
@@ -23,12 +24,16 @@ export class BuiltBatch<R extends Row> implements Batch<R> {
   readonly branching: Branching<R> | undefined;
   private readonly self: AttentionCache;
   private readonly cross: AttentionCache;
+  private lastStep: Tensors = {};
 
   constructor(private readonly graphs: Graphs) {
     this.self = new AttentionCache('self', graphs);
     this.cross = new AttentionCache('cross', graphs);
-    this.branching = graphs.decoder.outputNames.includes('logits')
-      ? { step: () => this.rankedStep(), fork: (parent, child) => this.fork(parent, child) }
+    this.branching = graphs.decoder.outputNames.includes('choices')
+      ? {
+          choicesAt: (index) => this.choicesAt(index),
+          fork: (parent, child) => this.fork(parent, child),
+        }
       : undefined;
   }
 
@@ -47,44 +52,6 @@ export class BuiltBatch<R extends Row> implements Batch<R> {
   }
 
   async step(): Promise<Int32Array> {
-    return (await this.decode()).next?.data as Int32Array;
-  }
-
-  retire(isDone: (row: R) => boolean): void {
-    for (let index = this.rows.length - 1; index >= 0; index--) {
-      if (!isDone(this.rows[index]!)) continue;
-      const last = this.rows.pop()!;
-      if (index === this.rows.length) continue;
-      this.rows[index] = last;
-      this.self.moveRow(this.rows.length, index);
-      this.cross.moveRow(this.rows.length, index);
-    }
-  }
-
-  private async rankedStep() {
-    const outputs = await this.decode('logits', 'logit_tokens');
-    const tokens = outputs.logit_tokens?.data as Int32Array;
-    const choicesOf = (row: R) => {
-      const start = this.rows.indexOf(row) * tokens.length;
-      const logits = floatsOf(outputs, 'logits').subarray(start, start + tokens.length);
-      // One more than the beam, since one of them may be the end token.
-      return likeliestOf(logits, BEAM_WIDTH + 1).map(({ token, score }) => ({
-        token: tokens[token]!,
-        score,
-      }));
-    };
-    return { likeliest: outputs.next?.data as Int32Array, choicesOf };
-  }
-
-  private fork(parent: R, child: R): void {
-    const count = this.rows.push(child);
-    for (const cache of [this.self, this.cross]) {
-      cache.resize(count, cache.positions);
-      cache.moveRow(this.rows.indexOf(parent), count - 1);
-    }
-  }
-
-  private async decode(...extras: string[]): Promise<Tensors> {
     this.fitCaches();
     const { rows, self, cross } = this;
     // The token being read comes after the cache's places, whatever its position.
@@ -106,11 +73,37 @@ export class BuiltBatch<R extends Row> implements Batch<R> {
     };
     self.feed(feeds);
     cross.feed(feeds);
-    const outputs = await decoder.run(feeds, ['next', 'states', ...extras]);
+    const outputs = (this.lastStep = await decoder.run(feeds));
     const states = floatsOf(outputs, 'states');
     self.resize(rows.length, longest(rows, positionOf) + 1);
     rows.forEach((row, index) => self.write(index, positionOf(row), states, index));
-    return outputs;
+    return outputs.next?.data as Int32Array;
+  }
+
+  retire(isDone: (row: R) => boolean): void {
+    for (let index = this.rows.length - 1; index >= 0; index--) {
+      if (!isDone(this.rows[index]!)) continue;
+      const last = this.rows.pop()!;
+      if (index === this.rows.length) continue;
+      this.rows[index] = last;
+      this.self.moveRow(this.rows.length, index);
+      this.cross.moveRow(this.rows.length, index);
+    }
+  }
+
+  private choicesAt(index: number): Choice[] {
+    const { data, dims } = this.lastStep.choices!;
+    const [start, end] = [index * dims[1]!, (index + 1) * dims[1]!];
+    const logits = floatsOf(this.lastStep, 'choice_logits').subarray(start, end);
+    return likeliestOf((data as Int32Array).subarray(start, end), logits);
+  }
+
+  private fork(parent: R, child: R): void {
+    const count = this.rows.push(child);
+    for (const cache of [this.self, this.cross]) {
+      cache.resize(count, cache.positions);
+      cache.moveRow(this.rows.indexOf(parent), count - 1);
+    }
   }
 
   private async encode(first: number, end: number): Promise<void> {
@@ -127,14 +120,11 @@ export class BuiltBatch<R extends Row> implements Batch<R> {
       }
       start += source.length;
     }
-    const outputs = await this.graphs.encoder.run(
-      {
-        tokens: this.integers(tokens),
-        positions: this.integers(pack.flatMap((row) => row.source.map((_, position) => position))),
-        distances: new this.graphs.Tensor('int32', distances, [1, count, count]),
-      },
-      ['states'],
-    );
+    const outputs = await this.graphs.encoder.run({
+      tokens: this.integers(tokens),
+      positions: this.integers(pack.flatMap((row) => row.source.map((_, position) => position))),
+      distances: new this.graphs.Tensor('int32', distances, [1, count, count]),
+    });
     const states = floatsOf(outputs, 'states');
     let token = 0;
     pack.forEach((row, index) =>

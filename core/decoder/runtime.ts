@@ -18,7 +18,7 @@ export interface TensorClass {
 export interface Session {
   readonly inputNames: readonly string[];
   readonly outputNames: readonly string[];
-  run(feeds: Tensors, fetches: readonly string[]): Promise<Tensors>;
+  run(feeds: Tensors): Promise<Tensors>;
   release(): Promise<void>;
 }
 
@@ -43,8 +43,8 @@ export interface Choice {
 
 /** What a search needs of a batch. */
 export interface Branching<R extends Row> {
-  /** Takes a step, and gives a way to rank any row's next tokens by log-probability. */
-  step(): Promise<{ likeliest: ArrayLike<number>; choicesOf(row: R): Choice[] }>;
+  /** A row's likeliest tokens at the last step, by its place then, with their log-probabilities. */
+  choicesAt(index: number): Choice[];
   /** Adds a row that has the past of another. */
   fork(parent: R, child: R): void;
 }
@@ -54,7 +54,7 @@ export interface Batch<R extends Row> {
   readonly rows: readonly R[];
   /** Whether rows can be added after the first step. */
   readonly joinable: boolean;
-  /** Stock graphs, and packs built before they gave logits, only decode greedily. */
+  /** Stock graphs, and packs built before they gave choices, only decode greedily. */
   readonly branching?: Branching<R> | undefined;
   add(rows: R[]): Promise<void>;
   /** The likeliest next token of each row. */

@@ -47,6 +47,29 @@ function finish(task: Task, written: number[]): void {
   task.resolve(written.slice(1 + task.opening.length));
 }
 
+/** Moves each searched task's rows on to its next paths. */
+function search(
+  searched: Map<Task, TaskRow[]>,
+  batch: Batch<TaskRow>,
+  branching: Branching<TaskRow>,
+): void {
+  const choicesOf = (row: TaskRow) => branching.choicesAt(batch.rows.indexOf(row));
+  const dropped = new Set<TaskRow>();
+  for (const [task, rows] of searched) {
+    const next = task.beam!.extend(rows, choicesOf);
+    for (const row of rows) dropped.add(row);
+    for (const { parent, path } of next) {
+      // A parent's first child takes over its row.
+      if (dropped.delete(parent)) Object.assign(parent, path);
+      else branching.fork(parent, { ...path, task });
+    }
+    if (next.length > 0) continue;
+    if (task.beam!.answer) finish(task, task.beam!.answer.written);
+    else fail(task, new DecoderError('runaway'));
+  }
+  batch.retire((row) => dropped.has(row));
+}
+
 /**
  * One batch at a time, filled from every caller's sentences. Decoding is greedy, and a sentence that
  * goes astray starts again as a beam search in the same batch.
@@ -112,10 +135,13 @@ export class Scheduler {
     const admitted = batch.joinable || batch.rows.length === 0 ? this.admit(batch.rows) : [];
     if (admitted.length > 0) await batch.add(admitted);
     if (batch.rows.length === 0) return;
-    const { branching } = batch;
-    if (branching && batch.rows.some(({ task }) => task.beam)) return this.search(batch, branching);
     const likeliest = await batch.step();
-    batch.rows.forEach((row, index) => this.write(row, likeliest[index]!, !!branching));
+    const searched = new Map<Task, TaskRow[]>();
+    batch.rows.forEach((row, index) => {
+      if (row.task.beam) searched.set(row.task, [...(searched.get(row.task) ?? []), row]);
+      else this.write(row, likeliest[index]!, !!batch.branching);
+    });
+    if (batch.branching && searched.size > 0) search(searched, batch, batch.branching);
   }
 
   private admit(active: readonly TaskRow[]): TaskRow[] {
@@ -146,29 +172,5 @@ export class Scheduler {
       row.written = [this.card.startToken];
     } else if (ended) finish(task, written);
     else if (ranAway) fail(task, new DecoderError('runaway'));
-  }
-
-  /** A step for a batch in which some tasks are searched. */
-  private async search(batch: Batch<TaskRow>, branching: Branching<TaskRow>): Promise<void> {
-    const { likeliest, choicesOf } = await branching.step();
-    const searched = new Map<Task, TaskRow[]>();
-    batch.rows.forEach((row, index) => {
-      if (row.task.beam) searched.set(row.task, [...(searched.get(row.task) ?? []), row]);
-      else this.write(row, likeliest[index]!, true);
-    });
-    const dropped = new Set<TaskRow>();
-    for (const [task, rows] of searched) {
-      const next = task.beam!.extend(rows, choicesOf);
-      for (const row of rows) dropped.add(row);
-      for (const { parent, path } of next) {
-        // A parent's first child takes over its row.
-        if (dropped.delete(parent)) Object.assign(parent, path);
-        else branching.fork(parent, { ...path, task });
-      }
-      if (next.length > 0) continue;
-      if (task.beam!.answer) finish(task, task.beam!.answer.written);
-      else fail(task, new DecoderError('runaway'));
-    }
-    batch.retire((row) => dropped.has(row));
   }
 }

@@ -95,10 +95,7 @@ export class StockBatch<R extends Row> implements Batch<R> {
 
 /** Exports differ in which of the usual inputs they declare. */
 const run = (session: Session, offered: Tensors) =>
-  session.run(
-    Object.fromEntries(session.inputNames.map((name) => [name, offered[name]!])),
-    session.outputNames,
-  );
+  session.run(Object.fromEntries(session.inputNames.map((name) => [name, offered[name]!])));
 
 function indexOfLargest(values: Float32Array): number {
   let best = 0;

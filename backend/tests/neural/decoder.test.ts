@@ -41,9 +41,9 @@ function recording(source: ModelSource) {
   const tokens = { 'encoder.onnx': [] as number[], 'decoder.onnx': [] as number[] };
   async function openSession(file) {
     const session = await source.openSession(file);
-    const run = (feeds, fetches) => {
+    const run = (feeds) => {
       tokens[file].push(...Array.from((feeds.tokens ?? feeds.input_ids).data, Number));
-      return session.run(feeds, fetches);
+      return session.run(feeds);
     };
     const { inputNames, outputNames } = session;
     return { inputNames, outputNames, run, release: () => session.release() };

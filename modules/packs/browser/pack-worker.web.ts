@@ -34,9 +34,9 @@ const translate = createDecoders((model) => ({
       inputNames: session.inputNames,
       outputNames: session.outputNames,
       release: () => session.release(),
-      run: async (feeds, fetches) => {
+      run: async (feeds) => {
         await letMessagesIn();
-        return session.run(feeds as InferenceSession.FeedsType, fetches);
+        return session.run(feeds as InferenceSession.FeedsType);
       },
     };
   },

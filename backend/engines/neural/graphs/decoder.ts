@@ -1,9 +1,19 @@
 import { MAX_POSITIONS, NEVER } from '@/core/decoder/model';
 import { Blocks } from './blocks';
 import { FLOAT, INT32 } from './graph-writer';
-import { stacked, type Matrix, type Network } from './network';
+import { range, stacked, type Matrix, type Network } from './network';
 
 const SAMPLED_TOKENS = 2000;
+/** A search chooses among the best token of each group, which costs no more than one `ArgMax`. */
+const GROUPS = 128;
+
+/** Deals the tokens out like cards, so that the frequent ones, which come first, rarely compete. */
+function inGroups({ targetTokens, padToken }: Network): number[] {
+  const places = range(Math.ceil(targetTokens.length / GROUPS));
+  return range(GROUPS).flatMap((group) =>
+    places.map((place) => targetTokens[place * GROUPS + group] ?? padToken),
+  );
+}
 
 /**
  * Some channels of an embedding are nearly constant and meet huge activations, which leave the
@@ -36,7 +46,8 @@ function standardize({ columns, row }: Matrix, tokens: number[]) {
  * values as `states`, and attends to them beside the cache instead of copying it to append them.
  */
 export function buildDecoder(network: Network): Uint8Array {
-  const { heads, embedding, targetTokens, padToken } = network;
+  const { heads, embedding, padToken } = network;
+  const targetTokens = inGroups(network);
   const graph = new Blocks(network, network.decoder);
   const { width, headSize } = graph;
   const bias = graph.scoreBias(0, MAX_POSITIONS);
@@ -95,13 +106,22 @@ export function buildDecoder(network: Network): Uint8Array {
     shortlist,
     outputBias,
   );
-  const best = graph.op('ArgMax', [logits], { axis: 1, keepdims: 0 });
-  const logitTokens = graph.constant(Int32Array.from(targetTokens));
+  const groupSize = targetTokens.length / GROUPS;
+  const places = graph.op('ArgMax', [graph.reshape(logits, -1, GROUPS, groupSize)], {
+    axis: 2,
+    keepdims: 0,
+  });
+  const columns = graph.op('Add', [
+    places,
+    graph.integers(...range(GROUPS).map((group) => group * groupSize)),
+  ]);
+  const choices = graph.op('Gather', [graph.constant(Int32Array.from(targetTokens)), columns]);
+  const choiceLogits = graph.op('GatherElements', [logits, columns], { axis: 1 });
+  const best = graph.op('ArgMax', [choiceLogits], { axis: 1 });
   return graph.finish({
-    next: [graph.op('Gather', [logitTokens, best]), INT32],
+    next: [graph.op('GatherElements', [choices, best], { axis: 1 }), INT32],
     states: [graph.op('Concat', states, { axis: 1 }), FLOAT],
-    // Fetched only while a sentence is searched.
-    logits: [logits, FLOAT],
-    logit_tokens: [logitTokens, INT32],
+    choices: [choices, INT32],
+    choice_logits: [choiceLogits, FLOAT],
   });
 }
