@@ -2,11 +2,11 @@ import { busy } from './failures';
 import type { Job } from './job';
 
 /** The longest wait that a request is let in for. The app gives up after 8 s of silence. */
-const MAX_WAIT_MS = { free: 2_000, pro: 4_000 };
+const MAX_WAIT_MS = { free: 1_500, pro: 3_000 };
 /** With less in hand an engine is not at full speed, and a delay is not a queue. */
 const LIGHT_BACKLOG = 1_000;
 /** The engine's speed is averaged over about this much time at full speed. */
-const MEMORY_MS = 3_000;
+const MEMORY_MS = 2_000;
 
 const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 

@@ -33,7 +33,7 @@ const MAX_ROWS = 32;
 const MAX_PADDED_TOKENS = 2048;
 
 /** Pro overtakes the free sentences that came fewer steps before it, so none waits for ever. */
-const PRO_LEAD_STEPS = 100;
+const PRO_LEAD_STEPS = 48;
 
 const byTurn = (a: Task, b: Task) => a.turn - b.turn || a.source.length - b.source.length;
 
@@ -129,7 +129,8 @@ export class Scheduler {
     }
     this.waiting = this.waiting.filter((task) => !task.settled);
     batch.retire((row) => row.task.settled);
-    this.steps++;
+    // A batch that searches have swollen takes as long as several.
+    this.steps += Math.max(1, batch.rows.length / MAX_ROWS);
     this.arrivals.clear();
 
     const admitted = batch.joinable || batch.rows.length === 0 ? this.admit(batch.rows) : [];

@@ -34,8 +34,8 @@ const host = new EngineProcess<NeuralRequest, number, NeuralPart>({
 const loadedIds = new Set<number>();
 let nextId = 0;
 
-/** About what a pair model translates in a second on two cores. */
-const admission = new Admission(3_000);
+/** Until it is measured: what a pair model translates in a second on two busy cores. */
+const admission = new Admission(1_000);
 const COST_PER_CHARACTER = { t5: 1, marian: 1, m2m100: 8 };
 
 export function createNeuralEngine(options: NeuralModel & { log: Log }): NeuralEngine {
