@@ -1,5 +1,5 @@
 import { sum } from './line-readers';
-import type { Strip } from './strip';
+import { mainAngle, type Strip } from './strip';
 
 /** In line heights of print: a heading and a few rows of a menu. */
 const FIRST_INSTALMENT = 50;
@@ -8,9 +8,8 @@ const workOf = ({ length, thickness }: Strip) => length / thickness;
 
 /** Down the page, however it is tilted or turned. */
 export function topToBottom(strips: Strip[]): Strip[] {
-  const east = sum(strips.map(({ length, angle }) => length * Math.cos(angle)));
-  const south = sum(strips.map(({ length, angle }) => length * Math.sin(angle)));
-  const depth = ({ x, y }: Strip) => y * east - x * south;
+  const angle = mainAngle(strips);
+  const depth = ({ x, y }: Strip) => y * Math.cos(angle) - x * Math.sin(angle);
   return [...strips].sort((a, b) => depth(a) - depth(b));
 }
 

@@ -14,6 +14,8 @@ export interface Engines {
 export type Context = Engines & { photo: Pixels; signal: AbortSignal };
 
 const SAMPLE_SIZE = 6;
+/** Accents and vowel signs stand clear of their letters, often outside the line that was found. */
+const ROOM_FOR_MARKS = 0.12;
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -51,12 +53,12 @@ export async function readWithTesseract(
   { tesseract, paddle, photo, signal }: Context,
   strips: Strip[],
   alphabets: Alphabet[],
+  stretch = 1,
 ) {
-  // Thai's marks stand clear of its letters, outside a line that was found without a model.
-  const room = !paddle && alphabets.every(({ data }) => data === 'tha') ? 0.2 : 0;
-  const crops = strips.map((strip) =>
-    crop(photo, padded(strip, 0, strip.thickness * room), LINE_HEIGHT),
-  );
+  const crops = strips.map((strip) => {
+    const roomy = padded(strip, 0, strip.thickness * ROOM_FOR_MARKS);
+    return crop(photo, roomy, Math.round(LINE_HEIGHT * (1 + 2 * ROOM_FOR_MARKS)), stretch);
+  });
   const readings = await tesseract.read(
     crops,
     alphabets.map(({ data }) => data),

@@ -13,16 +13,37 @@ import {
 import type { Strip } from './strip';
 import { coverage, isSure, lettersIn, type Line } from './trust';
 
+const WIDER = 1.3;
+
 /** Of two readings of a line, the one in the photo's own script, unless it is poor or partial. */
 function better(own: Line, other: Line | undefined, { letters }: Alphabet): Line {
   if (!other) return own;
-  const native = lettersIn(own.text, letters);
+  // No number mixes two scripts' digits, so those beside 0 to 9 are misread.
+  const native = lettersIn(
+    /\d/.test(own.text) ? own.text.replace(/\p{Nd}/gu, '') : own.text,
+    letters,
+  );
   if (native === 0)
     return coverage(other) >= coverage(own) * 0.7 && other.confidence > own.confidence - 0.1
       ? other
       : own;
   const otherIsWhole = isSure(other) && lettersIn(other.text, /[\p{sc=Latin}\p{N}]/gu) > 0;
-  return otherIsWhole && own.confidence < 0.75 ? other : own;
+  return otherIsWhole && own.confidence < other.confidence - 0.12 ? other : own;
+}
+
+/** Tesseract doubts many lines that it has right. Drawn wider, they read the same, or better. */
+async function readTwiceIfUnsure(context: Context, strips: Strip[], alphabet: Alphabet) {
+  const [first = []] = await readWithTesseract(context, strips, [alphabet]);
+  const unsure = first.filter(
+    ({ text, confidence }) => confidence < 0.75 && lettersIn(text, alphabet.letters) > 1,
+  );
+  const again = unsure.map(({ strip }) => strip);
+  const [second = []] = await readWithTesseract(context, again, [alphabet], WIDER);
+  return first.map((line) => {
+    const other = second[unsure.indexOf(line)];
+    if (other?.text === line.text) return { ...line, confidence: Math.max(0.7, other.confidence) };
+    return other && other.confidence > line.confidence ? other : line;
+  });
 }
 
 async function readWithBoth(
@@ -30,10 +51,10 @@ async function readWithBoth(
   strips: Strip[],
   alphabet: Alphabet,
 ): Promise<Line[]> {
-  const [own = []] = await readWithTesseract(context, strips, [alphabet]);
+  const own = await readTwiceIfUnsure(context, strips, alphabet);
   // Prices and English words among another script are read better by a Latin reader.
   const doubtful = own.filter(
-    (line) => line.confidence < 0.85 || lettersIn(line.text, alphabet.letters) === 0,
+    (line) => line.confidence < 0.88 || lettersIn(line.text, alphabet.letters) === 0,
   );
   const again = doubtful.map(({ strip }) => strip);
   const [english] = latinVariants(context.installed);
@@ -77,7 +98,7 @@ export async function readLines(
 
   // A bilingual sign's other script shows up as long lines that PP-OCR could not read.
   const unread = lines
-    .filter((line) => !isSure(line) && line.strip.length > line.strip.thickness * 2)
+    .filter((line) => !isSure(line) && line.strip.length > line.strip.thickness * 1.3)
     .map(({ strip }) => strip);
   const share = sum(unread.map(({ length }) => length)) / sum(strips.map(({ length }) => length));
   if (lang !== AUTO || !(share > 0.15)) return lines;

@@ -2,6 +2,7 @@ import type { Point, Recognition } from '@/schemas/recognition';
 import { alphabetOf } from './alphabets';
 import { findInkLines } from './ink-lines';
 import { topToBottom } from './instalments';
+import { mendJustifiedRows } from './justified-rows';
 import type { Engines } from './line-readers';
 import { openPhoto } from './photo';
 import { readLines } from './read-lines';
@@ -67,7 +68,8 @@ export async function readPhoto(
     };
   }
 
-  const strips = topToBottom(found.map((strip) => aligned(strip, heading)));
+  const turned = found.map((strip) => aligned(strip, heading));
+  const strips = topToBottom(engines.paddle ? mendJustifiedRows(turned, heading) : turned);
   const showProgress = (lines: Line[]) => onPart?.(toRecognition(lines));
   return toRecognition(await readLines(context, strips, alphabet, lang, showProgress));
 }

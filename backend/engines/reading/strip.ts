@@ -31,6 +31,13 @@ export const padded = (strip: Strip, along: number, aside = along): Strip => ({
 export const facing = (strip: Strip, angle: number): Strip =>
   Math.cos(strip.angle - angle) < 0 ? reversed(strip) : strip;
 
+/** The direction that the strips read in, long ones counting most. */
+export function mainAngle(strips: Strip[]): number {
+  const total = (of: (angle: number) => number) =>
+    strips.reduce((sum, { length, angle }) => sum + length * of(angle), 0);
+  return Math.atan2(total(Math.sin), total(Math.cos));
+}
+
 export function cornersOf({ x, y, length, thickness, angle }: Strip): RecognizedLine['corners'] {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
   const corner = (along: number, down: number): Point => [
@@ -95,11 +102,16 @@ export function tightStrip(points: Point[], angle = 0, within = 45): Strip {
 
 const MAX_CROP_WIDTH = 3_200;
 
-/** The strip's pixels, levelled and scaled to `height`. */
-export function crop({ data, width, height: rows }: Pixels, strip: Strip, height: number): Pixels {
+/** The strip's pixels, levelled and scaled to `height`, and `stretch` times as wide. */
+export function crop(
+  { data, width, height: rows }: Pixels,
+  strip: Strip,
+  height: number,
+  stretch = 1,
+): Pixels {
   const columns = Math.min(
     MAX_CROP_WIDTH,
-    Math.max(8, Math.round((strip.length / strip.thickness) * height)),
+    Math.max(8, Math.round((strip.length / strip.thickness) * height * stretch)),
   );
   const [cos, sin] = [Math.cos(strip.angle), Math.sin(strip.angle)];
   const out = new Uint8Array(columns * height * 3);

@@ -1,41 +1,16 @@
 import { availableParallelism } from 'node:os';
 import Tesseract from 'tesseract.js';
 import type { TesseractData } from './alphabets';
+import { cleanLine } from './clean-line';
 import type { Reading } from './paddle';
-import { toGrey, type Pixels } from './photo';
+import type { Pixels } from './photo';
 
-const MARGIN = 10;
 const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}ー、。]`;
 const STRAY_SPACE = new RegExp(`(?<=${UNSPACED}) +(?=${UNSPACED})`, 'gu');
+// The Greek data has the micro sign too, and gives it for μ, or both.
+const MICRO_FOR_MU = /μµ|µμ|µ(?=\p{sc=Greek})/gu;
 // Borders and leader dots, read as punctuation.
 const STRAY_MARKS = /^[\s|_~=—‘'`:;.,\\/[\]]+|[\s|_~=—‘`\\/[\]]+$|[\u200e\u200f]/g;
-
-/** A PGM file of the line as dark ink on white, whatever its colours were. */
-function asInkOnPaper(line: Pixels): Buffer {
-  const { width, height } = line;
-  const grey = toGrey(line);
-  const sorted = grey.slice().sort();
-  const [darkest, lightest] = [
-    sorted[Math.floor(grey.length * 0.03)]!,
-    sorted[Math.floor(grey.length * 0.97)]!,
-  ];
-  const edges = Uint8Array.from([
-    ...grey.subarray(0, width * 2),
-    ...grey.subarray(-width * 2),
-  ]).sort();
-  const ground = edges[edges.length >> 1]!;
-  const ink = ground - darkest >= lightest - ground ? darkest : lightest;
-
-  const stride = width + 2 * MARGIN;
-  const paper = new Uint8ClampedArray(stride * (height + 2 * MARGIN)).fill(255);
-  const gain = 280 / (ground - ink || 1);
-  for (let at = 0; at < grey.length; at++) {
-    paper[(Math.floor(at / width) + MARGIN) * stride + MARGIN + (at % width)] =
-      (grey[at]! - ink) * gain;
-  }
-  const header = Buffer.from(`P5\n${stride} ${height + 2 * MARGIN}\n255\n`);
-  return Buffer.concat([header, new Uint8Array(paper.buffer)]);
-}
 
 export type TesseractPool = ReturnType<typeof openTesseract>;
 
@@ -70,7 +45,7 @@ export function openTesseract({ folder, gzip }: TesseractData) {
     signal: AbortSignal,
     certainlyText: boolean,
   ): Promise<Reading[][]> {
-    const files = lines.map(asInkOnPaper);
+    const files = lines.map(cleanLine);
     const results = alphabets.map(() => [] as Reading[]);
     // A switch of alphabet costs more than a line, so several alphabets are shared out whole.
     const indices = [...files.keys()];
@@ -95,7 +70,8 @@ export function openTesseract({ folder, gzip }: TesseractData) {
             const clean = text
               .replace(/\s+/g, ' ')
               .replace(STRAY_SPACE, '')
-              .replace(STRAY_MARKS, '');
+              .replace(STRAY_MARKS, '')
+              .replace(MICRO_FOR_MU, 'μ');
             results[task.which]![index] = {
               text: clean.normalize('NFC'),
               confidence: confidence / 100,
