@@ -13,7 +13,7 @@ const INK_BELOW = 150;
 const FAINT_BELOW = 190;
 const MARGIN = 10;
 /** In line heights. Tesseract loses its way in the gaps of a justified line. */
-const WIDEST_GAP = 0.45;
+const WIDEST_GAP = 0.75;
 
 const indices = (length: number) => [...Array(length).keys()];
 
@@ -56,13 +56,20 @@ function erase({ data, width, height }: Sheet, row: number, start: number, end: 
 
 /** Letters stop short of a line's box. The rules of a table cross it from side to side. */
 function eraseRules(sheet: Sheet) {
-  const { width, height } = sheet;
-  const { rows, columns } = inkCounts(sheet);
+  const { data, width, height } = sheet;
+  const { rows } = inkCounts(sheet);
+  // Three columns at a time, since perspective leans an upright rule.
+  const isRuled = (column: number) => {
+    let missed = 0;
+    for (let at = column; at < data.length && missed < height * 0.07; at += width)
+      if (Math.min(data[at - 1]!, data[at]!, data[at + 1]!) >= FAINT_BELOW) missed++;
+    return missed < height * 0.07;
+  };
+  const uprights = indices(width).slice(1, -1).filter(isRuled);
   for (const row of indices(height)) {
     const isOuter = Math.abs(row + 0.5 - height / 2) > height * 0.22;
     if (isOuter && rows[row]! > width * 0.92) erase(sheet, row, 0, width);
-    for (const column of indices(width))
-      if (columns[column]! > height * 0.9) erase(sheet, row, column, column + 1);
+    for (const column of uprights) erase(sheet, row, column, column + 1);
   }
 }
 

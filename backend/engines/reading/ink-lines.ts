@@ -94,7 +94,7 @@ function rejoined(found: Box[][]): Box[][] {
   );
   const groups = cluster([...chainOf.keys()], 1.5, (a, b, shared) => {
     const high = Math.max(heightOf(a), heightOf(b));
-    return shared > high * 0.7 && b.start - a.end < high * 1.2;
+    return shared > high * 0.6 && b.start - a.end < high * 1.2;
   });
   const joined = groups.filter(({ length }) => length > 1);
   return [...found, ...joined.map((group) => group.flatMap((box) => chainOf.get(box) ?? []))];
@@ -126,15 +126,25 @@ const isPartOf = (inner: Candidate, outer: Candidate) =>
   // A long, thinner line inside may be the real one, so both are read.
   (inner.letters < 5 ||
     inner.strip.thickness > outer.strip.thickness * 0.75 ||
-    inner.strip.length < outer.strip.length * 0.3);
+    (inner.letters < 8 && inner.strip.length < outer.strip.length * 0.3));
 
-/** Letters of neighbouring lines line up too, but only a real line runs on, long and thin. */
-const meritOf = (found: Box[][]) =>
-  found.reduce((sum, chain) => {
+/** The share of a chain's length that its letters take up. */
+function tightness(chain: Box[]): number {
+  let [reached, gaps] = [chain[0]!.start, 0];
+  const start = reached;
+  for (const box of [...chain].sort((a, b) => a.start - b.start)) {
+    gaps += Math.max(0, box.start - reached);
+    reached = Math.max(reached, box.end);
+  }
+  return 1 - gaps / (reached - start + 1);
+}
+
+/** Letters of neighbouring lines line up too, but a real line is long, thin and closely set. */
+const meritOf = (found: { chain: Box[] }[], least: number) =>
+  found.reduce((sum, { chain }) => {
     const box = merged(chain);
-    return (
-      sum + Math.max(0, Math.min(chain.length, (2 * (box.end - box.start)) / heightOf(box)) - 4)
-    );
+    const letters = Math.min(chain.length, (2 * (box.end - box.start)) / heightOf(box));
+    return sum + Math.max(0, letters - least) * tightness(chain) ** 3;
   }, 0);
 
 /** Finds lines with no model: ink is what contrasts with its ground, and letters stand in rows. */
@@ -156,15 +166,14 @@ export async function findInkLines(photo: Pixels): Promise<Strip[]> {
         .flatMap((chain) => (trims ? withAndWithoutTallMarks(chain) : [chain]))
         .map((chain) => ({ chain, scale })),
     );
-    return {
-      angle,
-      found,
-      merit: meritOf(found.map(({ chain }) => chain)) * (angle === 0 ? 1.2 : 1),
-    };
+    return { angle, found };
   });
-  const { angle, found } = trials.reduce((best, trial) =>
-    trial.merit > best.merit ? trial : best,
-  );
+  const bestOf = (some: typeof trials, least: number) =>
+    some
+      .map((trial) => ({ ...trial, merit: meritOf(trial.found, least) * (trial.angle ? 1 : 1.2) }))
+      .reduce((best, trial) => (trial.merit > best.merit ? trial : best));
+  // Short lines fit any tilt, so only longer ones choose it. They do tell rows from columns.
+  const { angle, found } = bestOf([bestOf(trials.slice(0, -1), 4), ...trials.slice(-1)], 3);
   const lines = found.flatMap(({ chain, scale }) => toCandidate(chain, angle, scale));
 
   const kept: Candidate[] = [];

@@ -15,7 +15,7 @@ export type Context = Engines & { photo: Pixels; signal: AbortSignal };
 
 const SAMPLE_SIZE = 6;
 /** Accents and vowel signs stand clear of their letters, often outside the line that was found. */
-const ROOM_FOR_MARKS = 0.12;
+const ROOM_FOR_MARKS = { detected: 0.12, guessed: 0.22 };
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -55,9 +55,10 @@ export async function readWithTesseract(
   alphabets: Alphabet[],
   stretch = 1,
 ) {
+  const room = ROOM_FOR_MARKS[paddle ? 'detected' : 'guessed'];
   const crops = strips.map((strip) => {
-    const roomy = padded(strip, 0, strip.thickness * ROOM_FOR_MARKS);
-    return crop(photo, roomy, Math.round(LINE_HEIGHT * (1 + 2 * ROOM_FOR_MARKS)), stretch);
+    const roomy = padded(strip, 0, strip.thickness * room);
+    return crop(photo, roomy, Math.round(LINE_HEIGHT * (1 + 2 * room)), stretch);
   });
   const readings = await tesseract.read(
     crops,

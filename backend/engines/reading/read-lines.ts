@@ -1,5 +1,7 @@
+import { detectLanguage } from '@/core/detection';
 import { AUTO } from '@/schemas/languages';
-import { latinVariants, likelyAlphabets, type Alphabet } from './alphabets';
+import { MIN_DETECT_CONFIDENCE } from '@/schemas/limits';
+import { alphabetOf, latinVariants, likelyAlphabets, type Alphabet } from './alphabets';
 import { instalments } from './instalments';
 import {
   bestAlphabet,
@@ -34,8 +36,11 @@ function better(own: Line, other: Line | undefined, { letters }: Alphabet): Line
 /** Tesseract doubts many lines that it has right. Drawn wider, they read the same, or better. */
 async function readTwiceIfUnsure(context: Context, strips: Strip[], alphabet: Alphabet) {
   const [first = []] = await readWithTesseract(context, strips, [alphabet]);
+  // Without a detector, the poorest readings are of things that are not text.
+  const least = context.paddle ? 0 : 0.25;
   const unsure = first.filter(
-    ({ text, confidence }) => confidence < 0.75 && lettersIn(text, alphabet.letters) > 1,
+    ({ text, confidence }) =>
+      confidence >= least && confidence < 0.75 && lettersIn(text, alphabet.letters) > 1,
   );
   const again = unsure.map(({ strip }) => strip);
   const [second = []] = await readWithTesseract(context, again, [alphabet], WIDER);
@@ -67,6 +72,15 @@ async function readWithBoth(
   return own.map((line) => better(line, others[doubtful.indexOf(line)], alphabet));
 }
 
+/** The words tell which language's accents to read with. If they do not, each kind is tried. */
+async function accentedAlphabet(context: Context, strips: Strip[]): Promise<Alphabet> {
+  const variants = latinVariants(context.installed);
+  const [lines = []] = await readWithTesseract(context, strips, variants.slice(0, 1));
+  const { detectedLang, confidence } = detectLanguage(lines.map(({ text }) => text).join(' '));
+  const told = confidence >= MIN_DETECT_CONFIDENCE && alphabetOf(detectedLang, context.installed);
+  return told || (await bestAlphabet(context, strips, variants))!.alphabet;
+}
+
 /** `onProgress` gets the lines so far, while more are to come. */
 export async function readLines(
   context: Context,
@@ -86,12 +100,8 @@ export async function readLines(
   }
 
   if (!context.paddle) {
-    const variants = latinVariants(context.installed);
-    const latin = lang === AUTO && (!surveyed || surveyed.data === 'eng');
-    const alphabet = latin
-      ? (await bestAlphabet(context, sample(strips), variants))?.alphabet
-      : surveyed;
-    return readAll(alphabet ?? variants[0]);
+    const isLatin = !surveyed || (lang === AUTO && surveyed.data === 'eng');
+    return readAll(isLatin ? await accentedAlphabet(context, sample(strips)) : surveyed);
   }
   const lines = await readAll(surveyed);
   if (surveyed) return lines;

@@ -51,7 +51,8 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
     { heading: axis + Math.PI, strips: strips.map(reversed), favour: 1 },
   ];
   // Most of the sample read well, so no other way up or alphabet need be tried.
-  const enough = strips.length * 0.62;
+  // With the alphabet known less will do, since upside down hardly anything reads.
+  const enough = strips.length * (given ? 0.35 : 0.62);
 
   let best: Survey & { score: number } = {
     heading: 0,

@@ -11,9 +11,10 @@ const textOf = ({ text, x, y, size = 40, font = 'Noto Sans', anchor = 'start' })
   `<text x="${x}" y="${y}" font-size="${size}" font-family="${font}" text-anchor="${anchor}">${text}</text>`;
 
 /** A PNG of the lines, turned clockwise by `tilt` degrees about the page's centre. */
-export function draw(lines, { tilt = 0, ground = '#f3ecdc', ink = '#2a2018' } = {}) {
+export function draw(lines, { tilt = 0, ground = '#f3ecdc', ink = '#2a2018', rules = '' } = {}) {
   const body = `<rect width="100%" height="100%" fill="${ground}"/>
     <g fill="${ink}" transform="rotate(${tilt} ${PAGE.width / 2} ${PAGE.height / 2})">
+    <path d="${rules}" fill="none" stroke="${ink}" stroke-width="2"/>
     ${lines.map(textOf).join('')}</g>`;
   return sharp(svgOf(body)).png().toBuffer();
 }

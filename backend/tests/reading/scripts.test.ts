@@ -49,8 +49,6 @@ const SIGNS = [
     ['مرحبا بكم في المطعم', 'ممنوع التدخين هنا', 'مفتوح من الصباح إلى المساء'],
   ],
 ];
-/** Alone, it mistakes French accents for Spanish. */
-const BEYOND_TESSERACT = { fr: ['auto'] };
 const COLUMNS = ['本日のおすすめ料理', '季節の野菜と魚', 'ご来店ありがとう'];
 
 for (const engine of ENGINES) {
@@ -59,7 +57,6 @@ for (const engine of ENGINES) {
 
     for (const [name, code, font, texts] of SIGNS) {
       for (const lang of [code, 'auto']) {
-        if (engine === 'tesseract.js' && BEYOND_TESSERACT[code]?.includes(lang)) continue;
         test(`a sign in ${name}, as ${lang}`, async () => {
           const recognition = await read(await draw(centred(texts, font)), lang);
           assertReads(recognition, texts);
