@@ -71,6 +71,13 @@ export async function resized(pixels: Pixels, width: number, height: number): Pr
   return { data, width, height };
 }
 
+export async function turnedClockwise(pixels: Pixels, degrees: number): Promise<Pixels> {
+  const raw = { width: pixels.width, height: pixels.height, channels: 3 } as const;
+  const image = sharp(pixels.data, { raw }).rotate(degrees).raw();
+  const { data, info } = await image.toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+}
+
 export function toGrey({ data }: Pixels): Uint8Array {
   const grey = new Uint8Array(data.length / 3);
   for (let at = 0; at < grey.length; at++) {

@@ -4,11 +4,15 @@ import { findInkLines } from './ink-lines';
 import { topToBottom } from './instalments';
 import { mendJustifiedRows } from './justified-rows';
 import type { Engines } from './line-readers';
-import { openPhoto } from './photo';
+import type { Paddle } from './paddle';
+import { openPhoto, turnedClockwise, type Pixels } from './photo';
 import { readLines } from './read-lines';
 import { across, contains, cornersOf, facing, QUARTER_TURN, reversed, type Strip } from './strip';
 import { COLUMN_RATIO, survey } from './survey';
 import { isBelievable, weightOf, type Line } from './trust';
+
+const rotationOf = (heading: number) =>
+  ([0, 90, 180, 270] as const)[(4 - Math.round(heading / QUARTER_TURN)) % 4] ?? 0;
 
 /** Turns a strip to read with the text round it, or down it if it is a column. */
 function aligned(strip: Strip, heading: number): Strip {
@@ -17,6 +21,20 @@ function aligned(strip: Strip, heading: number): Strip {
     heading,
   );
   return level.thickness > level.length * COLUMN_RATIO ? across(level) : level;
+}
+
+/** The detector runs neighbouring lines together when they lie on their side. */
+async function findLinesUpright(paddle: Paddle, photo: Pixels, heading: number): Promise<Strip[]> {
+  const upright = await turnedClockwise(photo, rotationOf(heading));
+  const [cos, sin] = [Math.cos(heading), Math.sin(heading)];
+  return (await paddle.findLines(upright)).map((strip) => {
+    const [x, y] = [strip.x - upright.width / 2, strip.y - upright.height / 2];
+    const centre = {
+      x: photo.width / 2 + x * cos - y * sin,
+      y: photo.height / 2 + x * sin + y * cos,
+    };
+    return { ...strip, ...centre, angle: strip.angle + heading };
+  });
 }
 
 /** Where two readings lie on one another, keeps the one that says more. */
@@ -56,10 +74,9 @@ export async function readPhoto(
 
   function toRecognition(read: Line[]): Recognition {
     const lines = believed(read, !engines.paddle);
-    const turns = lines.length ? (4 - Math.round(heading / QUARTER_TURN)) % 4 : 0;
     return {
       ...size,
-      rotation: ([0, 90, 180, 270] as const)[turns] ?? 0,
+      rotation: lines.length ? rotationOf(heading) : 0,
       lines: lines.map(({ strip, text }) => {
         const isColumn = Math.abs(Math.cos(strip.angle - heading)) < Math.SQRT1_2;
         const [a, b, c, d] = cornersOf(isColumn ? reversed(across(strip)) : strip);
@@ -68,8 +85,11 @@ export async function readPhoto(
     };
   }
 
-  const turned = found.map((strip) => aligned(strip, heading));
-  const strips = topToBottom(engines.paddle ? mendJustifiedRows(turned, heading) : turned);
+  const { paddle } = engines;
+  const isSideways = paddle && rotationOf(heading) % 180 !== 0;
+  const upright = isSideways ? await findLinesUpright(paddle, photo, heading) : found;
+  const turned = upright.map((strip) => aligned(strip, heading));
+  const strips = topToBottom(paddle ? mendJustifiedRows(turned, heading) : turned);
   const showProgress = (lines: Line[]) => onPart?.(toRecognition(lines));
   return toRecognition(await readLines(context, strips, alphabet, lang, showProgress));
 }
