@@ -77,7 +77,8 @@ async function accentedAlphabet(context: Context, strips: Strip[]): Promise<Alph
   const variants = latinVariants(context.installed);
   const [lines = []] = await readWithTesseract(context, strips, variants.slice(0, 1));
   const { detectedLang, confidence } = detectLanguage(lines.map(({ text }) => text).join(' '));
-  const told = confidence >= MIN_DETECT_CONFIDENCE && alphabetOf(detectedLang, context.installed);
+  const known = confidence >= MIN_DETECT_CONFIDENCE ? detectedLang : null;
+  const told = known && alphabetOf(known, context.installed);
   return told || (await bestAlphabet(context, strips, variants))!.alphabet;
 }
 
