@@ -154,6 +154,20 @@ describe('the decoder', async () => {
     assert.equal(await normal, 'Gracias.');
   });
 
+  test('runs a pack that was built before graphs gave choices', async () => {
+    async function openSession(file) {
+      const session = await sources.built.openSession(file);
+      async function run(feeds) {
+        const { next, states } = await session.run(feeds);
+        return { next, states };
+      }
+      return { inputNames: session.inputNames, outputNames: ['next', 'states'], run };
+    }
+    const older = await loadDecoder({ ...sources.built, openSession });
+    await assert.rejects(older.translate('Echo', EN_ES), fault('runaway'));
+    assert.equal(await older.translate('Thank you.', EN_ES), 'Gracias.');
+  });
+
   test('refuses a language that the model lacks', async () => {
     const other = await loadDecoder(multilingual.sources.built);
     await assert.rejects(
