@@ -2,13 +2,13 @@ import { findBlobs } from './blobs';
 import { toGrey, type Pixels } from './photo';
 
 /** One byte a pixel, from 0 for ink to `PAPER`. */
-interface Sheet {
+export interface Sheet {
   data: Uint8ClampedArray;
   width: number;
   height: number;
 }
 
-const PAPER = 255;
+export const PAPER = 255;
 const INK_BELOW = 150;
 const FAINT_BELOW = 190;
 const MARGIN = 10;
@@ -18,7 +18,7 @@ const WIDEST_GAP = 0.75;
 const indices = (length: number) => [...Array(length).keys()];
 
 /** Dark ink on white, whatever the line's colours were. */
-function inkOnPaper(line: Pixels): Sheet {
+export function inkOnPaper(line: Pixels): Sheet {
   const { width, height } = line;
   const grey = toGrey(line);
   const sorted = grey.slice().sort();

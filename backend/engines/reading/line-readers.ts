@@ -64,7 +64,6 @@ export async function readWithTesseract(
     crops,
     alphabets.map(({ data }) => data),
     signal,
-    paddle !== undefined && alphabets.length === 1,
   );
   return readings.map((own) => withReadings(strips, own));
 }

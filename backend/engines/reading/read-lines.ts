@@ -3,6 +3,7 @@ import { AUTO } from '@/schemas/languages';
 import { MIN_DETECT_CONFIDENCE } from '@/schemas/limits';
 import { alphabetOf, latinVariants, likelyAlphabets, type Alphabet } from './alphabets';
 import { instalments } from './instalments';
+import { partsBesideLeaders } from './leaders';
 import {
   bestAlphabet,
   excerpt,
@@ -16,6 +17,8 @@ import type { Strip } from './strip';
 import { coverage, isSure, lettersIn, type Line } from './trust';
 
 const WIDER = 1.3;
+
+const writesZeroAsDot = (alphabet?: Alphabet) => !!alphabet && lettersIn('٠', alphabet.letters) > 0;
 
 /** Of two readings of a line, the one in the photo's own script, unless it is poor or partial. */
 function better(own: Line, other: Line | undefined, { letters }: Alphabet): Line {
@@ -92,8 +95,11 @@ export async function readLines(
 ): Promise<Line[]> {
   async function readAll(alphabet: Alphabet | undefined) {
     const lines: Line[] = [];
-    for (const some of instalments(strips)) {
+    for (const instalment of instalments(strips)) {
       if (lines.length > 0) onProgress(lines);
+      const some = writesZeroAsDot(alphabet)
+        ? instalment
+        : instalment.flatMap((strip) => partsBesideLeaders(context.photo, strip));
       const read = alphabet ? readWithBoth(context, some, alphabet) : readWithPaddle(context, some);
       lines.push(...(await read));
     }

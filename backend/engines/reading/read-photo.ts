@@ -1,4 +1,5 @@
 import type { Point, Recognition } from '@/schemas/recognition';
+import { aligned } from './align';
 import { alphabetOf } from './alphabets';
 import { findInkLines } from './ink-lines';
 import { topToBottom } from './instalments';
@@ -7,21 +8,12 @@ import type { Engines } from './line-readers';
 import type { Paddle } from './paddle';
 import { openPhoto, turnedClockwise, type Pixels } from './photo';
 import { readLines } from './read-lines';
-import { across, contains, cornersOf, facing, QUARTER_TURN, reversed, type Strip } from './strip';
-import { COLUMN_RATIO, survey } from './survey';
+import { across, contains, cornersOf, QUARTER_TURN, reversed, type Strip } from './strip';
+import { survey } from './survey';
 import { isBelievable, weightOf, type Line } from './trust';
 
 const rotationOf = (heading: number) =>
   ([0, 90, 180, 270] as const)[(4 - Math.round(heading / QUARTER_TURN)) % 4] ?? 0;
-
-/** Turns a strip to read with the text round it, or down it if it is a column. */
-function aligned(strip: Strip, heading: number): Strip {
-  const level = facing(
-    Math.abs(Math.cos(strip.angle - heading)) < Math.SQRT1_2 ? across(strip) : strip,
-    heading,
-  );
-  return level.thickness > level.length * COLUMN_RATIO ? across(level) : level;
-}
 
 /** The detector runs neighbouring lines together when they lie on their side. */
 async function findLinesUpright(paddle: Paddle, photo: Pixels, heading: number): Promise<Strip[]> {
@@ -88,7 +80,7 @@ export async function readPhoto(
   const { paddle } = engines;
   const isSideways = paddle && rotationOf(heading) % 180 !== 0;
   const upright = isSideways ? await findLinesUpright(paddle, photo, heading) : found;
-  const turned = upright.map((strip) => aligned(strip, heading));
+  const turned = aligned(upright, heading);
   const strips = topToBottom(paddle ? mendJustifiedRows(turned, heading) : turned);
   const showProgress = (lines: Line[]) => onPart?.(toRecognition(lines));
   return toRecognition(await readLines(context, strips, alphabet, lang, showProgress));

@@ -8,6 +8,8 @@ export interface Strip {
   length: number;
   thickness: number;
   angle: number;
+  /** Cut from a longer line, so that its ends may touch its letters. */
+  cut?: true;
 }
 
 export const QUARTER_TURN = Math.PI / 2;
@@ -102,6 +104,27 @@ export function tightStrip(points: Point[], angle = 0, within = 45): Strip {
 
 const MAX_CROP_WIDTH = 3_200;
 
+/** Carries the ground at each end outwards, since readers miss a letter at the very edge. */
+function withMargins({ data, width, height }: Pixels): Pixels {
+  const margin = Math.round(height / 4);
+  const marginAt = (column: number) => {
+    const ground = [0, 1, 2].map((channel) => {
+      const levels = new Uint8Array(height).map(
+        (_, row) => data[(row * width + column) * 3 + channel]!,
+      );
+      return levels.sort()[height >> 1]!;
+    });
+    return Buffer.alloc(margin * 3, Uint8Array.from(ground));
+  };
+  const [left, right] = [marginAt(0), marginAt(width - 1)];
+  const rows = Array.from({ length: height }, (_, row) => [
+    left,
+    data.subarray(row * width * 3, (row + 1) * width * 3),
+    right,
+  ]);
+  return { data: Buffer.concat(rows.flat()), width: width + 2 * margin, height };
+}
+
 /** The strip's pixels, levelled and scaled to `height`, and `stretch` times as wide. */
 export function crop(
   { data, width, height: rows }: Pixels,
@@ -132,7 +155,8 @@ export function crop(
       }
     }
   }
-  return { data: out, width: columns, height };
+  const line = { data: out, width: columns, height };
+  return strip.cut ? withMargins(line) : line;
 }
 
 /** A column of `count` upright characters, set side by side as a level line. */

@@ -43,7 +43,6 @@ export function openTesseract({ folder, gzip }: TesseractData) {
     lines: Pixels[],
     alphabets: string[],
     signal: AbortSignal,
-    certainlyText: boolean,
   ): Promise<Reading[][]> {
     const files = lines.map(cleanLine);
     const results = alphabets.map(() => [] as Reading[]);
@@ -63,7 +62,7 @@ export function openTesseract({ folder, gzip }: TesseractData) {
               (await worker.recognize(files[index]!, settings)).data;
             const first = await recognize();
             // Tesseract's own layout step now and then finds nothing in a clear line.
-            const again = certainlyText && first.text.trim() === '';
+            const again = alphabets.length === 1 && first.text.trim() === '';
             const { text, confidence } = again
               ? await recognize({ tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE })
               : first;

@@ -17,6 +17,14 @@ const RULED = priced([
   '불고기덮밥',
   '감자튀김',
 ]);
+const DOTTED = [
+  ['Cordero asado', '110,00'],
+  ['Pan con tomate', '1,10'],
+  ['Arroz negro', '11,00'],
+  ['Lubina entera', '117,50'],
+  ['Tarta de queso', '11,95'],
+  ['Vino de la casa', '111,00'],
+];
 const JUSTIFIED = priced(['보리차', '녹차', '우유', '사이다', '주스', '커피']);
 
 for (const engine of ENGINES) {
@@ -32,7 +40,25 @@ for (const engine of ENGINES) {
       assertReads(await read(await draw(lines, { tilt: 4, rules }), 'ko'), RULED.flat());
     });
 
+    test('prices keep every digit after leader dots', async () => {
+      const lines = DOTTED.map(([dish, cost], row) => {
+        const text = dish + cost.padStart(44 - dish.length, '.');
+        return { text, font: 'DejaVu Serif Condensed', x: 120, y: rowY(row), size: 30 };
+      });
+      const recognition = await read(await draw(lines, { tilt: -3 }), 'es');
+      assert.deepEqual(
+        groupLines(recognition.lines).map(({ block, prices }) => [block.text, prices[0]?.text]),
+        DOTTED,
+      );
+    });
+
     if (engine !== 'PP-OCRv6') return;
+    test('an ellipsis and small type are not taken for leaders', async () => {
+      const texts = ['Un momento... ya vamos con su mesa', 'no somos unos camareros comunes'];
+      const lines = texts.map((text, row) => ({ text, x: 200, y: rowY(row), size: 15 }));
+      assertReads(await read(await draw(lines), 'es'), texts);
+    });
+
     test('short names spread to one width stay in their rows', async () => {
       const lines = JUSTIFIED.flatMap(([name, cost], row) => [
         ...[...name].map((text, at) => {
