@@ -17,19 +17,28 @@ const WIDEST_GAP = 0.75;
 
 const indices = (length: number) => [...Array(length).keys()];
 
+/** Gives the level that a share of these lie below. Counting them is far quicker than sorting. */
+function ranked(levels: Uint8Array) {
+  const counts = new Uint32Array(256);
+  for (let at = 0; at < levels.length; at++) counts[levels[at]!]!++;
+  return (share: number) => {
+    let below = 0;
+    return counts.findIndex((count) => (below += count) > levels.length * share);
+  };
+}
+
 /** Dark ink on white, whatever the line's colours were. */
 export function inkOnPaper(line: Pixels): Sheet {
   const { width, height } = line;
   const grey = toGrey(line);
-  const sorted = grey.slice().sort();
-  const darkest = sorted[Math.floor(grey.length * 0.03)]!;
-  const lightest = sorted[Math.floor(grey.length * 0.97)]!;
+  const levelAt = ranked(grey);
+  const [darkest, lightest] = [levelAt(0.03), levelAt(0.97)];
   // Several rows, so that a rule along the edge is not taken for the ground.
   const band = width * Math.round(height / 5);
   const edges = Buffer.concat([grey.subarray(0, band), grey.subarray(-band)]);
-  const ground = edges.sort()[edges.length >> 1]!;
+  const ground = ranked(edges)(0.5);
   const ink = ground - darkest >= lightest - ground ? darkest : lightest;
-  const paper = sorted[Math.floor(grey.length * (ink === darkest ? 0.65 : 0.35))]!;
+  const paper = levelAt(ink === darkest ? 0.65 : 0.35);
   const gain = 280 / (paper - ink || 1);
   const data = new Uint8ClampedArray(grey.length);
   for (let at = 0; at < grey.length; at++) data[at] = (grey[at]! - ink) * gain;

@@ -40,9 +40,11 @@ function toTensor({ data, width, height }: Pixels, { mean, std }: Normalize): Te
   const size = width * height;
   const planes = new Float32Array(size * 3);
   for (const plane of [0, 1, 2] as const) {
-    const [scale, shift] = [1 / (255 * std[plane]), mean[plane] / std[plane]];
-    for (let at = 0; at < size; at++)
-      planes[plane * size + at] = data[at * 3 + 2 - plane]! * scale - shift;
+    const values = new Float32Array(256).map(
+      (_, level) => (level / 255 - mean[plane]) / std[plane],
+    );
+    for (let to = plane * size, from = 2 - plane; from < 3 * size; from += 3)
+      planes[to++] = values[data[from]!]!;
   }
   return new Tensor('float32', planes, [1, 3, height, width]);
 }

@@ -13,6 +13,10 @@ const isLong = ({ length, thickness }: Strip) =>
   Math.max(length / thickness, thickness / length) >= COLUMN_RATIO;
 const lengthwise = (strip: Strip) => (strip.thickness > strip.length ? across(strip) : strip);
 
+/** PP-OCR remembers a whole line, which then need not be read again. */
+const wholeIfShort = (strip: Strip) =>
+  strip.length > 2 * excerpt(strip).length ? excerpt(strip) : strip;
+
 interface Survey {
   /** The direction in which level text reads, as an angle in the photo. */
   heading: number;
@@ -44,7 +48,7 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
   );
   const axis = levelExcess >= 0 ? 0 : QUARTER_TURN;
   const strips = sample(long.filter((strip) => runsDown(strip) === (axis !== 0))).map((strip) =>
-    excerpt(facing(strip, axis)),
+    facing(strip, axis),
   );
   const ways = [
     { heading: axis, strips, favour: axis === 0 ? 1.4 : 1 },
@@ -61,7 +65,7 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
   };
   if (context.paddle && (!given || given.inPaddle)) {
     for (const way of ways) {
-      const lines = await readWithPaddle(context, way.strips);
+      const lines = await readWithPaddle(context, way.strips.map(wholeIfShort));
       const score = sum(lines.map((line) => weightOf(line))) * way.favour;
       if (score <= best.score) continue;
       const columns = way.heading !== 0 && (await areColumns(context, lines));
@@ -87,7 +91,7 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
     for (const alphabets of rounds) {
       // Trying every alphabet is slow, and even upside down a real text shows a trace.
       if (way !== ways[0] && alphabets.length > 1 && best.score < FAINT_TRACE) continue;
-      const trial = await bestAlphabet(context, way.strips, [
+      const trial = await bestAlphabet(context, way.strips.map(excerpt), [
         ...alphabets,
         ...inColumns(alphabets),
       ]);
