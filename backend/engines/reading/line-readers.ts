@@ -71,9 +71,12 @@ export async function readWithTesseract(
 /** Tries alphabets on a sample, and returns the one that reads most of it in its own letters. */
 export async function bestAlphabet(context: Context, strips: Strip[], alphabets: Alphabet[]) {
   const trials = await readWithTesseract(context, strips, alphabets);
+  // The Thai data is fairly sure of any script that it is shown, and surer only of its own.
+  const weightIn = ({ data, letters }: Alphabet, line: Line) =>
+    weightOf(line, letters) * (data === 'tha' && alphabets.length > 1 ? line.confidence ** 3 : 1);
   const scored = alphabets.map((alphabet, index) => ({
     alphabet,
-    score: sum(trials[index]!.map((line) => weightOf(line, alphabet.letters))),
+    score: sum(trials[index]!.map((line) => weightIn(alphabet, line))),
   }));
   return scored.sort((a, b) => b.score - a.score)[0];
 }

@@ -1,6 +1,6 @@
 import type { Point, Recognition } from '@/schemas/recognition';
 import { aligned } from './align';
-import { alphabetOf } from './alphabets';
+import { alphabetOf, type Alphabet } from './alphabets';
 import { findInkLines } from './ink-lines';
 import { topToBottom } from './instalments';
 import { mendJustifiedRows } from './justified-rows';
@@ -14,6 +14,16 @@ import { isBelievable, weightOf, type Line } from './trust';
 
 const rotationOf = (heading: number) =>
   ([0, 90, 180, 270] as const)[(4 - Math.round(heading / QUARTER_TURN)) % 4] ?? 0;
+
+async function findLines({ paddle, tesseract }: Engines, photo: Pixels, given?: Alphabet) {
+  if (paddle) return paddle.findLines(photo);
+  // Finding ink leaves the other cores free.
+  const [, found] = await Promise.all([
+    given && tesseract.prepare(given.data),
+    findInkLines(photo),
+  ]);
+  return found;
+}
 
 /** The detector runs neighbouring lines together when they lie on their side. */
 async function findLinesUpright(paddle: Paddle, photo: Pixels, heading: number): Promise<Strip[]> {
@@ -57,10 +67,11 @@ export async function readPhoto(
 ): Promise<Recognition> {
   const { pixels: photo, size, tooSmall } = await openPhoto(file);
   const context = { ...engines, photo, signal };
-  const found = tooSmall ? [] : await (engines.paddle?.findLines(photo) ?? findInkLines(photo));
+  const given = alphabetOf(lang, engines.installed);
+  const found = tooSmall ? [] : await findLines(engines, photo, given);
   if (found.length === 0) return { ...size, rotation: 0, lines: [] };
 
-  const { heading, alphabet } = await survey(context, found, alphabetOf(lang, engines.installed));
+  const { heading, alphabet } = await survey(context, found, given);
   const scale = size.width / photo.width;
   const toOriginal = ([x, y]: Point): Point => [Math.round(x * scale), Math.round(y * scale)];
 

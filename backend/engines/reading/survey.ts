@@ -5,6 +5,8 @@ import { across, cropColumn, facing, QUARTER_TURN, reversed, type Strip } from '
 import { isSure, lettersIn, weightOf, type Line } from './trust';
 
 const FAINT_TRACE = 0.15;
+/** As a share of the sample. */
+const CLEAR_WORDS = 0.4;
 /** A strip this much taller than wide runs down the photo; a squarer one is a short word. */
 export const COLUMN_RATIO = 1.4;
 const UPRIGHT_IN_COLUMNS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
@@ -89,8 +91,9 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
       : alphabets.flatMap((alphabet) => columnVariant(alphabet, context.installed) ?? []);
   for (const way of ways) {
     for (const alphabets of rounds) {
-      // Trying every alphabet is slow, and even upside down a real text shows a trace.
-      if (way !== ways[0] && alphabets.length > 1 && best.score < FAINT_TRACE) continue;
+      // Trying every alphabet is slow. Upside down a real text shows a trace, and no more than that.
+      const isTrace = best.score >= FAINT_TRACE && best.score < strips.length * CLEAR_WORDS;
+      if (way !== ways[0] && alphabets.length > 1 && !isTrace) continue;
       const trial = await bestAlphabet(context, way.strips.map(excerpt), [
         ...alphabets,
         ...inColumns(alphabets),

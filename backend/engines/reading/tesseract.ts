@@ -14,19 +14,26 @@ const STRAY_MARKS = /^[\s|_~=—‘'`:;.,\\/[\]]+|[\s|_~=—‘`\\/[\]]+$|[\u200
 
 export type TesseractPool = ReturnType<typeof openTesseract>;
 
-/** One tesseract.js worker for each core, switched between alphabets as needed. */
+interface Seat {
+  worker?: Tesseract.Worker;
+  data?: string;
+}
+
+/** A slot for each core. Its workers start on first need, and switch between alphabets. */
 export function openTesseract({ folder, gzip }: TesseractData) {
   const options = { langPath: folder, gzip, cacheMethod: 'none', errorHandler() {} };
+  // English takes turns with every other script, and a switch costs as much as ten lines.
   const slots = Array.from({ length: Math.min(3, availableParallelism()) }, () => ({
-    worker: undefined as Tesseract.Worker | undefined,
-    data: '',
+    english: {} as Seat,
+    other: {} as Seat,
   }));
 
   async function workerFor(slot: (typeof slots)[number], data: string) {
-    if (slot.worker && slot.data === data) return slot.worker;
-    await slot.worker?.reinitialize(data);
-    slot.worker ??= await Tesseract.createWorker(data, Tesseract.OEM.LSTM_ONLY, options);
-    await slot.worker.setParameters({
+    const seat = data === 'eng' ? slot.english : slot.other;
+    if (seat.worker && seat.data === data) return seat.worker;
+    await seat.worker?.reinitialize(data);
+    seat.worker ??= await Tesseract.createWorker(data, Tesseract.OEM.LSTM_ONLY, options);
+    await seat.worker.setParameters({
       tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
       tessedit_do_invert: '0',
       // Korean otherwise gets a space after each syllable; with it, Arabic loses some of its own.
@@ -34,8 +41,8 @@ export function openTesseract({ folder, gzip }: TesseractData) {
       user_defined_dpi: '300',
       debug_file: '/dev/null',
     });
-    slot.data = data;
-    return slot.worker;
+    seat.data = data;
+    return seat.worker;
   }
 
   /** Reads every line in each alphabet: `result[alphabet][line]`. One call at a time. */
@@ -83,5 +90,8 @@ export function openTesseract({ folder, gzip }: TesseractData) {
     return results;
   }
 
-  return { read };
+  /** Loads an alphabet ahead of the next `read`, which must wait for this. */
+  const prepare = (data: string) => Promise.all(slots.map((slot) => workerFor(slot, data)));
+
+  return { read, prepare };
 }
