@@ -41,6 +41,7 @@ const SOLID = 0.85;
 /** As shares of the line's height, on each side. */
 const MOST_PADDING = 0.25;
 const HALF_A_GLYPH = 0.4;
+const A_THIN_DIGIT = 0.25;
 
 /**
  * Readers pad their boxes, each by its own amount, and the end of a line may be a guess. This takes
@@ -85,7 +86,9 @@ export function fitToInk(
   function gapAtCut({ side, doubt, atSpace }: Cut): number {
     const best = { width: 0, end: 0 };
     const stride = step / 2;
-    for (let inset = 0; inset <= doubt; inset += stride) {
+    // The guess may fall inside the first digit, and a "1" is followed by a gap almost like a space.
+    const start = atSpace && !inGap(side, 0) ? -A_THIN_DIGIT * size : 0;
+    for (let inset = start; inset <= doubt; inset += stride) {
       if (!inGap(side, inset)) continue;
       let from = inset;
       while (from > -size && inGap(side, from - stride)) from -= stride;

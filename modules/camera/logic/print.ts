@@ -112,13 +112,36 @@ function groundOf(samples: Sample[], ink: Sample): Sample {
 const thirdOf = (samples: Sample[], third: number) =>
   samples.slice((third * samples.length) / 3, ((third + 1) * samples.length) / 3);
 
+/** From tight boxes to padded ones, where the margin above and below the glyphs may lie. */
+const MARGINS = [0.56, 0.5, 0.44, 0.38, 0.32];
+const UNBROKEN = 0.85;
+
+/** A ground runs unbroken above and below its glyphs, in a band wider than a table's rule. */
+function surrounds(lines: Box[], ground: Sample, other: Sample, colourAt: ColourAt): boolean {
+  const unbroken = MARGINS.map((height) => {
+    const samples = sampleLines(lines, [-height, height], colourAt);
+    const alike = samples.filter((at) => difference(at, ground) < difference(at, other));
+    return alike.length >= UNBROKEN * samples.length;
+  });
+  return unbroken.some((here, index) => here && unbroken[index + 1]);
+}
+
+/** Dense print is half ink, so it follows its page's `lean`, unless it has a ground of its own. */
+function usualColour(lines: Box[], samples: Sample[], lean: number, colourAt: ColourAt): Sample {
+  const own = meanOfRanks(samples, BLACK, 0.45, 0.55);
+  const leaning = meanOfRanks(samples, BLACK, 0.45 + 0.15 * lean, 0.55 + 0.15 * lean);
+  const differs = difference(own, leaning) > OTHER_COLOUR;
+  return differs && surrounds(lines, own, leaning, colourAt) ? own : leaning;
+}
+
 /**
  * The ink is what differs most from the usual colour, and the ground what differs most from the ink.
- * Dense print is half ink, so `lean` says whether grounds are mostly light (1) or dark (-1) here. */
+ * `lean` says whether this photo's grounds are mostly light (1) or dark (-1).
+ */
 export function examinePrint(lines: Box[], { colourAt, grain }: Swatch, lean = 0): Print {
   const edges = sampleLines(lines, EDGES, colourAt);
   const inside = sampleLines(lines, INSIDE, colourAt);
-  const usual = meanOfRanks(inside.concat(edges), BLACK, 0.45 + 0.15 * lean, 0.55 + 0.15 * lean);
+  const usual = usualColour(lines, inside.concat(edges), lean, colourAt);
   const blurredInk = meanOfRanks(inside, usual, 0.9, 0.98);
 
   const grounds = THIRDS.map((third) =>

@@ -167,6 +167,18 @@ describe('a dish and its price on one line', () => {
       expect(right).toBeLessThanOrEqual(space + CELL + 4);
     },
   );
+
+  test('a price that starts before its estimated place keeps its first digit', () => {
+    const lines = [{ text: 'Sopa de ajo 11,10', corners: rectangle(100, 100, 400, 48) }];
+    const [{ box }] = overlay(lines, () => 'Soup').figures;
+    const first = box.x - box.width / 2 - 3;
+    const colourAt = (x, y) => {
+      const inked = x < first ? x < first - 20 && x % 12 < 8 : (x - first) % 18 < 8;
+      return inked && x > 100 && x < 500 && y > 108 && y < 140 ? 0 : 0xffffff;
+    };
+    const { plates } = overlay(lines, () => 'A much longer name for the same dish', colourAt);
+    expect(boundsOf(cornersOf(plates[0].box)).right).toBeLessThanOrEqual(first);
+  });
 });
 
 test('a plate covers the first glyph where the reader cut through it', () => {
@@ -222,6 +234,21 @@ describe('colours', () => {
       (x, y) => (inked(x, y) ? 0x202020 : 0xffffff),
     );
     expect(plates.map(({ paint }) => paint.grounds[1])).toEqual(page.map(() => [255, 255, 255]));
+  });
+
+  test('a badge keeps its light print on a page of dark print', () => {
+    const RED = 0xc22939;
+    const page = stack(['Sopa de ajo', 'Pollo asado', 'Pan con ajo'], 100, 100, { pitch: 100 });
+    const badge = { text: 'Oferta', corners: rectangle(600, 600, 200, 60) };
+    const printed = (x, y) => {
+      if (x < 500) return y % 100 > 8 && y % 100 < 28 && x % 11 < 3 ? 0x202020 : 0xffffff;
+      return Math.abs(y - 630) > 28 || (Math.abs(y - 630) < 16 && x % 11 < 4) ? 0xffffff : RED;
+    };
+    const { plates } = overlay([...page, badge], () => 'Deal', printed);
+    expect(plates.at(-1).paint).toMatchObject({
+      grounds: [RED, RED, RED].map(toRgb),
+      ink: [255, 255, 255],
+    });
   });
 
   test('any print is given AA contrast', () => {
