@@ -15,7 +15,7 @@ import { BadFile, checkImageFile } from './image-file';
 import { latestOnly } from './latest-only';
 import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
 import type { PhotoState, Stage } from './photo-state';
-import { chooseBlocks, listedRows, withCorrections } from './photo-text';
+import { chooseBlocks, listedRows, photoTexts, withCorrections } from './photo-text';
 import { colourReader } from './print';
 import { planSlots } from './slots';
 import { translateRows } from './translate-rows';
@@ -38,6 +38,8 @@ export class PhotoSession {
   private turnedByHand = false;
   private trustsDevice = false;
   private readWhole = false;
+  /** What each translated part of this reading was taken to be in. */
+  private readonly partLanguages = new Set<string>();
   private layouts = 0;
   private rowsAsRead: Row[] = [];
   private readonly corrections = new Map<string, string>();
@@ -55,12 +57,12 @@ export class PhotoSession {
   /** The user has agreed to send this photo. */
   readOnBackend = () => {
     this.store.setState({ readByBackend: true });
-    return this.run((signal) => this.read(signal));
+    return this.readAfresh();
   };
 
   acceptDoubtfulReading = () => {
     this.trustsDevice = true;
-    return this.run((signal) => this.read(signal));
+    return this.readAfresh();
   };
 
   rotate = () => {
@@ -74,10 +76,10 @@ export class PhotoSession {
 
   /** Readers depend on the source, so a new one reads the photo again. */
   setPair(pair: PairChoice) {
-    this.readWhole &&= pair.source === this.pair.source;
-    this.store.setState(UNTRANSLATED);
+    const sameSource = pair.source === this.pair.source;
     this.pair = pair;
-    return this.resume();
+    this.store.setState(UNTRANSLATED);
+    return sameSource ? this.resume() : this.readAfresh();
   }
 
   correct(id: string, text: string) {
@@ -103,13 +105,26 @@ export class PhotoSession {
     this.operation.leave();
   }
 
+  /** From then on the photo counts, so cancelling must not throw it away. */
+  get hasShownTranslation(): boolean {
+    const translated = Object.values(this.state.translations);
+    return !!this.operation.historyId || translated.some((block) => block && !block.unchanged);
+  }
+
   private get state() {
     return this.store.getState();
   }
 
   private frame(framing: Framing) {
     this.framing = framing;
-    return this.run((signal) => this.read(signal));
+    return this.readAfresh();
+  }
+
+  private readAfresh() {
+    this.readWhole = false;
+    this.partLanguages.clear();
+    this.store.setState({ ...UNREAD, stage: 'opening' });
+    return this.resume();
   }
 
   /** Runs work in place of whatever was running. */
@@ -152,21 +167,20 @@ export class PhotoSession {
     return photo;
   }
 
+  /** Plates from a reading that broke off stay, since they have been paid for. */
   private async read(signal: AbortSignal) {
-    this.readWhole = false;
-    this.update(signal, { ...UNREAD, stage: 'opening' });
+    this.update(signal, { stage: 'opening' });
     const current = this.shownFraming === this.framing;
     let photo = current ? this.state.photo : await this.showCopy(this.framing, signal);
     if (!photo) return;
 
     const asTaken = photo;
     let swatch = readSwatch(photo);
-    const languages: (string | undefined)[] = [];
     const early = latestOnly(async ({ rotation, lines }: Recognition) => {
       const rows = rotation === 0 ? settledRows(groupLines(lines)) : [];
-      if (chooseBlocks(rows).sent.length === 0) return;
+      if (rows.length < this.state.rows.length || chooseBlocks(rows).sent.length === 0) return;
       this.showRows(rows, asTaken, await swatch, signal);
-      languages.push(await this.translatePart('reading', signal));
+      await this.translatePart('reading', signal);
     });
     let [recognition] = await Promise.all([this.recognize(photo, signal, early.offer), swatch]);
     await early.finish();
@@ -185,13 +199,7 @@ export class PhotoSession {
       return this.update(signal, { ...UNREAD, trouble: { kind: 'no-text' } });
     }
     this.readWhole = true;
-    if (languages.length > 0) {
-      const language = await this.translatePart('translating', signal);
-      if (language && languages.every((other) => other === language)) return;
-      // A part can mislead detection or fail, so the whole photo decides.
-      this.update(signal, UNTRANSLATED);
-    }
-    await this.translate(signal);
+    await (this.partLanguages.size > 0 ? this.translateLastPart(signal) : this.translate(signal));
   }
 
   private showRows(grouped: Row[], photo: Photo, swatch: Pixels, signal: AbortSignal) {
@@ -231,10 +239,26 @@ export class PhotoSession {
     this.resultOf(await this.translateRest(pair, 'translating', signal), signal);
   }
 
-  /** Gives the language that the part was found to be in, or nothing if it was not translated. */
   private async translatePart(stage: Stage, signal: AbortSignal) {
     const outcome = await this.translateRest(this.pair, stage, signal);
-    return outcome.status === 'done' ? outcome.result.sourceLang : undefined;
+    if (outcome.status === 'done') this.partLanguages.add(outcome.result.sourceLang);
+    return outcome;
+  }
+
+  private async translateLastPart(signal: AbortSignal) {
+    const outcome = await this.translatePart('translating', signal);
+    if (signal.aborted) return;
+    const kind = outcome.status === 'failed' && outcome.problem.kind;
+    // A part can mislead detection, so the whole photo decides.
+    if (this.partLanguages.size > 1 || kind === 'unclear' || kind === 'unsupported') {
+      this.update(signal, UNTRANSLATED);
+      return this.translate(signal);
+    }
+    this.resultOf(outcome, signal);
+    // A last part with nothing to translate saves nothing itself.
+    const { rows, translations, result } = this.state;
+    const texts = photoTexts(rows, ({ block }) => translations[block.id]?.text);
+    if (result) this.operation.save(result, texts);
   }
 
   private async translateRest(pair: PairChoice, stage: Stage, signal: AbortSignal) {

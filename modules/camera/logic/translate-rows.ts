@@ -15,7 +15,10 @@ export async function translateRows(
   update: (change: Partial<PhotoState>) => void,
 ): Promise<Outcome<BlocksResult>> {
   const translations = { ...shown };
-  const blocks = chooseBlocks(rows).sent.filter(({ id }) => !translations[id]);
+  const { sent } = chooseBlocks(rows);
+  const missing = sent.filter(({ id }) => !translations[id]);
+  // A reply that was cut after its last block gave no language and no history item.
+  const blocks = missing.length > 0 || earlier ? missing : sent;
   if (blocks.length === 0) return { status: 'dropped' };
 
   let batch: ReturnType<typeof setTimeout> | undefined;

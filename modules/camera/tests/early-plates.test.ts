@@ -1,7 +1,7 @@
 import './support/use-phone';
 import { http, HttpResponse } from 'msw';
 import { useHistory } from '@/state/history';
-import { mockBackend } from '@/tests/msw/backend';
+import { mockBackend, refusal } from '@/tests/msw/backend';
 import { entriesOf } from '../logic/entries';
 import { PhotoSession } from '../logic/photo-session';
 import { resetPhone, savePhoto } from './support/phone';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 });
 
 /** Resolves once the top of the photo is translated. `end` sends the reading's last line. */
-async function readTop() {
+async function readTop(top = TOP) {
   const { readable, writable } = new TextEncoderStream();
   const writer = writable.getWriter();
   const send = (value) => writer.write(`${JSON.stringify(value)}\n`);
@@ -34,10 +34,11 @@ async function readTop() {
   const photo = savePhoto({ ...PHOTO, lines: [] });
   const session = new PhotoSession(photo, { source: 'auto', target: 'de' });
   const finished = session.readOnBackend();
-  void send({ part: reading(TOP) });
+  void send({ part: reading(top) });
   await new Promise((resolve) => session.store.subscribe(({ result }) => result && resolve()));
   const end = (last) => Promise.all([send(last), writer.close(), finished]);
-  return { session, end };
+  const cut = () => Promise.all([writer.close(), finished]);
+  return { session, end, cut };
 }
 
 test('the top of a photo shows while the rest is read, but never half a dish', async () => {
@@ -74,4 +75,84 @@ test('a reading that breaks off keeps its plates, and a retry reads the whole ph
 
   await session.resume();
   expect([shown(session), backend.counted.size]).toEqual([ALL_SHOWN, 1]);
+});
+
+test('a photo that ends in figures is not translated twice, and its history has them', async () => {
+  const top = [line('Pollo', 100, 100), line('14,00', 100, 600)];
+  const { session, end } = await readTop(top);
+  await end(reading([...top, line('12:30', 100, 800)]));
+  expect([shown(session)[0], sentTexts()]).toEqual(['de: Pollo', ['Pollo']]);
+  expect(useHistory.getState().items).toMatchObject([
+    { sourceText: expect.stringContaining('12:30') },
+  ]);
+});
+
+test('when the rest cannot be translated, the top stays and a retry sends only the rest', async () => {
+  const { session, end } = await readTop();
+  backend.server.use(http.post('*/translate/blocks', () => refusal('busy'), { once: true }));
+  await end(reading(WHOLE));
+  expect(session.store.getState().trouble.kind).toBe('failed');
+  expect(shown(session)).toEqual(['de: Pollo', 'failed', 'failed', 'failed']);
+
+  await session.resume();
+  expect([shown(session), sentTexts().length, backend.counted.size]).toEqual([ALL_SHOWN, 4, 1]);
+});
+
+test('a retry that fails too takes no plate away', async () => {
+  const { session, cut } = await readTop();
+  await cut();
+  backend.server.use(http.post('*/recognize', () => HttpResponse.error()));
+  await session.resume();
+  expect([session.store.getState().trouble.kind, shown(session)]).toEqual([
+    'failed',
+    ['de: Pollo'],
+  ]);
+});
+
+test('a photo stopped after its last block still gets its language and history item', async () => {
+  const { readable, writable } = new TextEncoderStream();
+  const writer = writable.getWriter();
+  const unfinished = async ({ request }) => {
+    const [{ id }] = (await request.json()).blocks;
+    void writer.write(`${JSON.stringify({ part: { id, text: 'Huhn' } })}\n`);
+    return new HttpResponse(readable);
+  };
+  backend.server.use(http.post('*/translate/blocks', unfinished, { once: true }));
+  const photo = savePhoto({ ...PHOTO, lines: [line('Pollo', 100, 100)] });
+  const session = new PhotoSession(photo, { source: 'es', target: 'de' });
+  const stopped = session.resume();
+  await new Promise((resolve) =>
+    session.store.subscribe(() => shown(session)[0] === 'Huhn' && resolve()),
+  );
+  expect(session.hasShownTranslation).toBe(true);
+  await Promise.all([session.stop(), writer.close(), stopped]);
+
+  await session.resume();
+  expect(session.store.getState().result.sourceLang).toBe('es');
+  expect(useHistory.getState().items).toMatchObject([{ sourceText: 'Pollo' }]);
+});
+
+test.each([
+  ['a turn', (session) => session.rotate(), 'de'],
+  ['a crop', (session) => session.crop({ left: 0, top: 0, right: 0.9, bottom: 0.9 }), 'de'],
+  ['a new source', (session) => session.setPair({ source: 'es', target: 'de' }), 'de'],
+  ['a new target', (session) => session.setPair({ source: 'auto', target: 'fr' }), 'fr'],
+  ['a cancel and a retry', (session) => session.stop().then(session.resume), 'de'],
+])('%s between parts drops the old reading, and counts once', async (_, change, target) => {
+  const { session, end } = await readTop();
+  await change(session);
+  await end(reading([line('Antiguo', 100, 100)]));
+  expect(shown(session)).toEqual(ALL_SHOWN.map((text) => text.replace('de', target)));
+  expect(backend.counted.size).toBe(1);
+  expect(useHistory.getState().items).toMatchObject([
+    { targetLang: target, sourceText: expect.stringContaining('Sopa') },
+  ]);
+});
+
+test('a photo that is closed between parts sends nothing more, and keeps its top in history', async () => {
+  const { session, end } = await readTop();
+  session.close();
+  await end(reading(WHOLE));
+  expect([sentTexts(), backend.counted.size]).toEqual([['Pollo'], 1]);
+  expect(useHistory.getState().items).toMatchObject([{ sourceText: 'Pollo  14,00' }]);
 });

@@ -19,6 +19,8 @@ interface PhotoCanvasProps {
   entries: Entry[];
   slots: Slot[];
   lang: string;
+  /** More rows are on their way. */
+  stillReading: boolean;
   showsOriginal: boolean;
   selectedId?: string;
   onOpen: (id: string) => void;
@@ -40,20 +42,23 @@ const tappableBoxes = ({ block, prices, plate }: Entry) => [
 const withRoomToGrow = ({ block, prices }: Entry) =>
   [block, ...prices].map(({ box, lineHeight }) => ({ ...box, width: box.width + 3 * lineHeight }));
 
+const NO_SLOTS: Slot[] = [];
+
 function Overlaid(props: PhotoCanvasProps & { view: Size }) {
   const { photo, view, entries, slots, lang, showsOriginal, selectedId, onOpen } = props;
   const viewport = useMemo(() => viewportFor(view, photo), [view, photo]);
   const [magnified, setMagnified] = useState(1);
 
-  // Found once for each reading, so that a notice coming or going does not undo the user's zoom.
-  const [opening, setOpening] = useState({ slots: [] as Slot[], width: 0, zoom: UNZOOMED });
-  if (opening.slots !== slots || opening.width !== view.width) {
+  // Found once for each whole reading, so that neither a notice nor a part undoes the user's zoom.
+  const whole = props.stillReading ? NO_SLOTS : slots;
+  const [opening, setOpening] = useState({ slots: NO_SLOTS, width: 0, zoom: UNZOOMED });
+  if (opening.slots !== whole || opening.width !== view.width) {
     const text = boundsIn({ x: 0, y: 0, angle: 0 }, entries.flatMap(withRoomToGrow));
-    setOpening({
-      slots,
-      width: view.width,
-      zoom: entries.length > 0 ? zoomOnto(text, viewport) : { ...UNZOOMED },
-    });
+    const hasText = !props.stillReading && entries.length > 0;
+    const zoom = hasText ? zoomOnto(text, viewport) : { ...UNZOOMED };
+    const stays =
+      hasText && opening.width === view.width && zoom.scale === 1 && opening.zoom.scale === 1;
+    setOpening({ slots: whole, width: view.width, zoom: stays ? opening.zoom : zoom });
   }
 
   function openNearest(point: Point, reach: number) {

@@ -138,7 +138,7 @@ export function PhotoResult({ session, onClose, onGallery }: PhotoResultProps) {
     <>
       <PhotoNotices
         {...{ session, state, entries, pair }}
-        onCancel={session.operation.historyId ? () => void session.stop() : onClose}
+        onCancel={session.hasShownTranslation ? () => void session.stop() : onClose}
         onSecondReading={state.readByBackend ? undefined : () => setMode('consent')}
       />
       <Toolbar tools={tools} />
@@ -162,6 +162,7 @@ export function PhotoResult({ session, onClose, onGallery }: PhotoResultProps) {
         <PhotoCanvas
           {...{ photo, entries, slots, showsOriginal, selectedId }}
           lang={pair.target}
+          stillReading={state.stage === 'reading'}
           onOpen={select}
           crop={mode === 'cropping' ? { part, onChange: setPart } : undefined}
         />
