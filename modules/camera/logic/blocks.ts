@@ -106,7 +106,7 @@ export function groupLines(lines: RecognizedLine[]): Row[] {
 
   let made = 0;
   const rowOf = new Map<Piece, Row>();
-  const rows = [...toParagraphs(wording, new Set(ties.values())), ...loose.map(alone)].map(
+  const rows = [...toParagraphs(wording, new Set(ties.values()), loose), ...loose.map(alone)].map(
     (paragraph) => {
       const row: Row = { block: toBlock(paragraph, `b${made++}`), prices: [] };
       for (const line of paragraph.lines) rowOf.set(line, row);

@@ -1,5 +1,5 @@
-import { boundsOfBox, clamp, ratio, turnBetween } from './geometry';
-import { indexByPlace } from './nearby';
+import { boundsIn, boundsOfBox, clamp, ratio, turnBetween } from './geometry';
+import { indexByPlace, type Near } from './nearby';
 import { chains, glyphSize, type Piece } from './pieces';
 import { isAllCapitals, joinText, readsRightToLeft, SQUARE_GLYPH, UNSPACED_GLYPH } from './scripts';
 import { textWidth } from './text-width';
@@ -145,6 +145,16 @@ function continues(
   return full && (stack.prose ? length > 10 : stack.pair && length > (caseless ? 11 : 18));
 }
 
+/** One plate could not cover both lines and leave a number beside the shorter one in sight. */
+function enclosesAny({ above, below }: Step, near: Near<Piece>): boolean {
+  const { left, top, right, bottom } = boundsIn(above.box, [above.box, below.box]);
+  return [...near(above.box, right - left), ...near(below.box, right - left)].some(({ box }) => {
+    const other = boundsOfBox(above.box, box);
+    const [x, y] = [(other.left + other.right) / 2, (other.top + other.bottom) / 2];
+    return x > left && x < right && y > top && y < bottom;
+  });
+}
+
 function joinLines(before: string, after: string): string {
   if (!endsInHyphen(before)) return joinText(before, after);
   const splitWord = startsInLowerCase(after) || isAllCapitals(before + after);
@@ -165,7 +175,8 @@ function alignmentOf(steps: Step[], start: Alignment, hasPrice: boolean): Alignm
 const PROSE_WIDTH = 24;
 
 /** Joins wrapped sentences, and keeps the items of a list or menu apart. */
-export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
+export function toParagraphs(lines: Piece[], priced: Set<Piece>, loose: Piece[]): Paragraph[] {
+  const looseNear = indexByPlace(loose, ({ box }) => box);
   const steps = findSteps(lines);
   const stepTo = new Map(steps.map((step) => [step.below, step]));
   const stepFrom = new Map(steps.map((step) => [step.above, step]));
@@ -176,7 +187,11 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>): Paragraph[] {
     const description = describeStack(stack, priced, stepTo);
     for (const line of stack.slice(1)) {
       const step = stepTo.get(line);
-      if (step && continues(step, stepTo.get(step.above), description, priced)) {
+      if (
+        step &&
+        !enclosesAny(step, looseNear) &&
+        continues(step, stepTo.get(step.above), description, priced)
+      ) {
         wraps.set(step.above, line);
       }
     }

@@ -42,6 +42,13 @@ describe('wrapped text', () => {
     expect(textsOf(stack(items, 100, 100))).toEqual(items);
   });
 
+  test('lines are not joined around a number that stays in sight', () => {
+    const street = line('Avenida de la Constitución, 24,', 100, 100);
+    const rest = [line('#41', 100, 142), line('Sevilla, provincia', 260, 142)];
+    const texts = blocksOf(groupLines([street, ...rest])).map(({ text }) => text);
+    expect(texts).toContain(street.text);
+  });
+
   test('a heading is not joined to the smaller text under it', () => {
     const lines = [line('Aviso', 100, 100, { size: 60 }), line('cerrado por vacaciones', 100, 180)];
     expect(textsOf(lines)).toEqual(['Aviso', 'cerrado por vacaciones']);
