@@ -3,7 +3,7 @@ import { BuiltBatch } from './built-batch';
 import { DecoderError } from './errors';
 import { modelCardSchema } from './model';
 import { languageTokens, type LanguagePair } from './prompt';
-import type { Graphs, Session, TensorClass } from './runtime';
+import { releaseGraphs, type Graphs, type Session, type TensorClass } from './runtime';
 import { Scheduler, type Urgency } from './scheduler';
 import { StockBatch } from './stock-batch';
 import { fillT5Gaps } from './t5-spelling';
@@ -83,7 +83,7 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
 
   async function release() {
     await scheduler.close();
-    await Promise.all([graphs.encoder.release(), graphs.decoder.release()]);
+    await releaseGraphs(graphs);
   }
   return { translate, release };
 }

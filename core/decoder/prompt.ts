@@ -41,3 +41,9 @@ export function languageTokens(
   if (from === undefined || into === undefined) throw new DecoderError('unsupported');
   return { lead: [from], opening: [into] };
 }
+
+/** Every `lead` that a pair model can be given. */
+export const leadsOf = (architecture: Architecture, vocabulary: Vocabulary): number[][] =>
+  Object.keys(architecture === 't5' ? T5_LANGUAGES : MARIAN_TARGETS).map(
+    (target) => languageTokens(architecture, vocabulary, { source: 'en', target }).lead,
+  );

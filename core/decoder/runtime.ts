@@ -29,6 +29,9 @@ export interface Graphs {
   decoder: Session;
 }
 
+export const releaseGraphs = ({ encoder, decoder }: Graphs) =>
+  Promise.all([encoder.release(), decoder.release()]);
+
 /** A sentence being translated. */
 export interface Row {
   source: number[];

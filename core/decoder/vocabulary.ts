@@ -8,7 +8,7 @@ const WORD_START = '▁';
 /** Pieces that steer a model: `</s>`, `<extra_id_0>`, `>>spa<<`, `__es__`. */
 const CONTROL = /^(<\/?\w+>|>>\w+<<|__[a-z]{2,3}__)$/;
 
-interface TokenizerFile {
+export interface TokenizerFile {
   model: { type: string; vocab: [piece: string, score: number][]; unk_id?: number };
 }
 

@@ -1,6 +1,6 @@
 import { BuiltBatch } from '@/core/decoder/built-batch';
 import type { ModelCard } from '@/core/decoder/model';
-import type { Graphs, Row } from '@/core/decoder/runtime';
+import { releaseGraphs, type Graphs, type Row } from '@/core/decoder/runtime';
 import { StockBatch } from '@/core/decoder/stock-batch';
 import { range } from './graphs/network';
 
@@ -54,6 +54,6 @@ export async function agrees(
 ): Promise<boolean> {
   const built = await open('built');
   const probes = await decodeProbes(built, vocabularySize);
-  await Promise.all([built.encoder.release(), built.decoder.release()]);
+  await releaseGraphs(built);
   return (await endorsedShare(await open('stock'), probes)) >= LEAST_AGREEMENT;
 }

@@ -13,7 +13,7 @@ export type RunnableFiles = Record<ModelFile, string>;
 
 export const CACHE_PREFIX = 'built-';
 /** Changes when the graphs improve in a way that every decoder of this format can run. */
-const REVISION = 3;
+const REVISION = 4;
 
 /** Named after the format and the downloaded files, so that a change to either builds anew. */
 export async function cacheFolder({ dir, architecture }: NeuralModel): Promise<string> {

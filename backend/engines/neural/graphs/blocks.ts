@@ -3,6 +3,7 @@ import { FLOAT, GraphWriter, INT32 } from './graph-writer';
 import {
   tabulate,
   valuesOf,
+  type Attention,
   type Layer,
   type Linear,
   type Matrix,
@@ -12,7 +13,9 @@ import {
 } from './network';
 
 /** Without VNNI, x86 sums two products of a byte and a weight in 16 bits, which this just fits. */
-const WEIGHT_LIMIT = 64;
+export const WEIGHT_LIMIT = 64;
+/** For a table that is only looked up. */
+export const FULL_BYTE = 127;
 
 interface QuantizedRows {
   weights: string;
@@ -93,11 +96,14 @@ export class Blocks extends GraphWriter {
     return this.op('Transpose', [bias], { perm: [0, 3, 1, 2] });
   }
 
+  /** With attention's scale in its weights: the runtime's fast product of one row takes none. */
+  queryOf({ query }: Attention): Linear {
+    const scaled = (value: number) => value * this.network.attentionScale;
+    return { ...query, row: (at) => query.row(at).map(scaled), bias: query.bias?.map(scaled) };
+  }
+
   scores(queries: string, keys: string): string {
-    return this.op('FusedMatMul', [queries, keys], {
-      transB: 1,
-      alpha: this.network.attentionScale,
-    });
+    return this.op('FusedMatMul', [queries, keys], { transB: 1 });
   }
 
   weights(scores: string, bias: string): string {

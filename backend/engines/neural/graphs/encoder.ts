@@ -1,5 +1,5 @@
 import { MAX_POSITIONS } from '@/core/decoder/model';
-import { Blocks } from './blocks';
+import { Blocks, FULL_BYTE } from './blocks';
 import { FLOAT, INT32 } from './graph-writer';
 import { stacked, type Network } from './network';
 
@@ -11,11 +11,11 @@ export function buildEncoder(network: Network): Uint8Array {
   const bias = graph.scoreBias(-MAX_POSITIONS, 2 * MAX_POSITIONS);
 
   let hidden = graph.place(
-    graph.lookUp(graph.input('tokens', INT32), graph.quantized(network.embedding, 127)),
+    graph.lookUp(graph.input('tokens', INT32), graph.quantized(network.embedding, FULL_BYTE)),
   );
   for (const { self, feedForward } of network.encoder.layers) {
     hidden = graph.residual(hidden, self.norm, (input) => {
-      const projected = graph.linear(input, stacked([self.query, self.key, self.value]));
+      const projected = graph.linear(input, stacked([graph.queryOf(self), self.key, self.value]));
       const byHead = graph.reshape(projected, 1, -1, 3 * network.heads, graph.headSize);
       const [queries, keys, values] = graph.split(swapTokensAndHeads(byHead), 1, 3);
       const weights = graph.weights(graph.scores(queries!, keys!), bias);

@@ -4,14 +4,10 @@ const { onnx } = onnxProto;
 export const { FLOAT, INT8, INT32, INT64, UINT8 } = onnx.TensorProto.DataType;
 const { INT, INTS, FLOAT: REAL } = onnx.AttributeProto.AttributeType;
 
+export type Outputs = Record<string, [value: string, type: number]>;
 type Attributes = Record<string, number | number[]>;
 const REAL_ATTRIBUTES = new Set(['alpha', 'epsilon']);
-const RUNTIME_OPERATORS = new Set([
-  'DynamicQuantizeMatMul',
-  'FusedMatMul',
-  'QuickGelu',
-  'SkipLayerNormalization',
-]);
+const RUNTIME_OPERATORS = new Set(['DynamicQuantizeMatMul', 'FusedMatMul', 'QuickGelu']);
 
 const ELEMENT_TYPES = {
   Float32Array: FLOAT,
@@ -60,30 +56,26 @@ export class GraphWriter {
     return this.constant(BigInt64Array.from(values, BigInt));
   }
 
-  op(opType: string, input: string[], attributes: Attributes = {}, outputs = 1): string {
-    const name = `${opType}${this.node.length}`;
-    this.node.push({
-      name,
-      opType,
-      domain: RUNTIME_OPERATORS.has(opType) ? 'com.microsoft' : '',
-      input,
-      output: Array.from({ length: outputs }, (_, index) => `${name}:${index}`),
-      attribute: Object.entries(attributes).map(attribute),
-    });
-    return `${name}:0`;
+  op(opType: string, input: string[], attributes: Attributes = {}): string {
+    return this.addNode(opType, input, attributes, 1)[0]!;
   }
 
   /** Cuts a value in equal parts, or at the given sizes. */
   split(value: string, axis: number, parts: number, sizes?: string): string[] {
-    this.op('Split', sizes ? [value, sizes] : [value], { axis }, parts);
-    return this.node[this.node.length - 1]!.output!;
+    return this.addNode('Split', sizes ? [value, sizes] : [value], { axis }, parts);
+  }
+
+  /** Each row's largest values and their places, in no order. */
+  largest(value: string, count: number) {
+    const [values, places] = this.addNode('TopK', [value, this.integers(count)], { sorted: 0 }, 2);
+    return { values: values!, places: places! };
   }
 
   reshape(value: string, ...dims: number[]): string {
     return this.op('Reshape', [value, this.integers(...dims)]);
   }
 
-  finish(outputs: Record<string, [value: string, type: number]>): Uint8Array {
+  finish(outputs: Outputs): Uint8Array {
     const output = Object.entries(outputs).map(([name, [value, type]]) => {
       this.node.push({ opType: 'Identity', input: [value], output: [name] });
       return declared(name, type);
@@ -94,5 +86,19 @@ export class GraphWriter {
       opsetImport: [{ version: 17 }, { domain: 'com.microsoft', version: 1 }],
       graph: { name: 'translator', node, initializer, input, output },
     }).finish();
+  }
+
+  private addNode(opType: string, input: string[], attributes: Attributes, outputs: number) {
+    const name = `${opType}${this.node.length}`;
+    const output = Array.from({ length: outputs }, (_, index) => `${name}:${index}`);
+    this.node.push({
+      name,
+      opType,
+      domain: RUNTIME_OPERATORS.has(opType) ? 'com.microsoft' : '',
+      input,
+      output,
+      attribute: Object.entries(attributes).map(attribute),
+    });
+    return output;
   }
 }

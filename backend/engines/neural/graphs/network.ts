@@ -82,6 +82,12 @@ export const tabulate = (
   row: (row) => new Float32Array(columns).map((_, column) => valueAt(row, column)),
 });
 
+export const matrixOf = (rows: Float32Array[]): Matrix => ({
+  rows: rows.length,
+  columns: rows[0]!.length,
+  row: (index) => rows[index]!,
+});
+
 export const valuesOf = ({ rows, row }: Matrix): Float32Array => joined(range(rows).map(row));
 
 export const range = (length: number): number[] => Array.from({ length }, (_, index) => index);
