@@ -10,11 +10,15 @@ export interface EngineProcessOptions {
   /** A file in `backend/workers/`, without its extension. */
   worker: string;
   args?: string[];
+  env?: Record<string, string>;
   /** Calls that the child works on at once. */
   concurrency: number;
   /** Calls that may wait; one more is refused as `busy`. */
   maxWaiting: number;
 }
+
+/** For an engine that streams through its weights: on Linux, large pages save it about a tenth. */
+export const LARGE_PAGES = { GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1' };
 
 /** An engine in a child process behind a bounded queue. It starts on demand, and after a crash. */
 export class EngineProcess<Request, Reply, Part = never> {
@@ -78,7 +82,7 @@ export class EngineProcess<Request, Reply, Part = never> {
     const child = fork(entry, this.options.args ?? [], {
       execArgv: entry.endsWith('.ts') ? ['--import', 'tsx'] : [],
       serialization: 'advanced',
-      env: { ...process.env, ORT_DISABLE_TELEMETRY: '1' },
+      env: { ...this.options.env, ...process.env, ORT_DISABLE_TELEMETRY: '1' },
     });
     child.on('message', (message: FromWorker<Reply, Part>) =>
       this.listeners.get(message.id)?.(message),

@@ -1,5 +1,5 @@
 import { Admission } from '@/backend/engines/admission';
-import { EngineProcess } from '@/backend/engines/engine-process';
+import { EngineProcess, LARGE_PAGES } from '@/backend/engines/engine-process';
 import { busy, translationFailed } from '@/backend/engines/failures';
 import { backgroundJob, type Job } from '@/backend/engines/job';
 import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
@@ -28,6 +28,7 @@ interface Waiting extends Sentence {
 // One process runs every model, a step at a time, so that they never fight for cores.
 const host = new EngineProcess<NeuralRequest, number, NeuralPart>({
   worker: 'neural',
+  env: LARGE_PAGES,
   concurrency: Infinity,
   maxWaiting: Infinity,
 });
