@@ -28,7 +28,7 @@ interface TaskRow extends Path {
 }
 
 /** No sentence joins past this, though searches may fork more. */
-const MAX_ROWS = 32;
+const MAX_ROWS = 48;
 /** Rows times the longest source. It bounds the caches' memory. */
 const MAX_PADDED_TOKENS = 2048;
 

@@ -47,14 +47,14 @@ test("a sentence does not wait for the whole of another caller's long text", asy
   const { send, started } = copier(() => (late ??= send(2, 10, { signal: { aborted: false } })));
   await Promise.all(Array.from({ length: 300 }, () => send(1, 5)));
   assert.deepEqual(await late, Array(10).fill(2));
-  assert.ok(started.indexOf(2) < 40);
+  assert.ok(started.indexOf(2) < 56);
 });
 
 test('a free sentence is not held up for ever by a stream of Pro sentences', async () => {
   let steps = 0;
   const pro = () => send(1, 3, { pro: true, signal: { aborted: false } }).catch(() => undefined);
-  const { scheduler, send } = copier(() => ++steps < 300 && Array.from({ length: 9 }, pro));
-  Array.from({ length: 40 }, pro);
+  const { scheduler, send } = copier(() => ++steps < 300 && Array.from({ length: 13 }, pro));
+  Array.from({ length: 60 }, pro);
   await send(2, 3);
   assert.ok(steps > 20 && steps < 200, `${steps}`);
   await scheduler.close();
