@@ -75,6 +75,28 @@ test('accents typed as apostrophes, fancy letters and fractions are read as mean
   assert.deepEqual(asked, ["I don't want milk, I'd like 1 1/2 cups or 1/4 litre."]);
 });
 
+test('look-alike apostrophes, hyphens and full-width marks are read as the plain ones', () => {
+  assert.equal(
+    cleanText('I don‘t, canʼt check\u2011in for ＄20．50！'),
+    "I don't, can't check-in for $20.50!",
+  );
+  assert.equal(cleanText('ＯＫ？１，２００円（税込）です！'), 'OK？1,200円（税込）です！');
+});
+
+test('English typed with no capitals or apostrophes reaches the engine with them', async () => {
+  const asked = async (text, source = 'en') => (await through(same, text, source, 'es')).asked;
+  assert.deepEqual(await asked('im vegan so i dont eat eggs\nwheres the exit\nID LIKE TEA'), [
+    "I'm vegan so I don't eat eggs",
+    "Where's the exit",
+    "I'd like tea",
+  ]);
+  for (const text of ['Its id is ill, i.e. wrong.', 'We were in Freiburg im Breisgau.', 'red wine'])
+    assert.deepEqual(await asked(text), [text]);
+  assert.deepEqual(await asked('le plat dont je parle', 'fr'), ['le plat dont je parle']);
+  const link = 'See example.com/dont now';
+  assert.equal((await through(same, link, 'en', 'fr')).output, link);
+});
+
 test('a sentence that mail or a PDF wrapped is translated whole, and keeps its lines', async () => {
   const { asked, output } = await through(
     bracket,

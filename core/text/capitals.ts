@@ -14,8 +14,7 @@ function upper(text: string, lang: string): string {
 
 function sentenceCase(text: string, lang: string): string {
   const dotted = hasDotlessI(lang) ? text.replace(/I/g, 'ı').replace(/İ/g, 'i') : text;
-  const lower = dotted.toLowerCase().replace(/\p{L}/u, (first) => upper(first, lang));
-  return lang === 'en' ? lower.replace(/\bi\b/g, 'I') : lower;
+  return dotted.toLowerCase().replace(/\p{L}/u, (first) => upper(first, lang));
 }
 
 /** Models know few words in capitals, so a sign is translated as a sentence and capitalised again. */

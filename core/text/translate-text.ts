@@ -1,5 +1,6 @@
 import { withOrdinaryCase } from './capitals';
 import { cleanText } from './clean';
+import { respellEnglish } from './hasty-english';
 import { joinPieces, piecesOf } from './layout';
 import { requirePlausible } from './plausibility';
 import { keepingLiterals } from './protect';
@@ -16,7 +17,8 @@ export async function translateText(
   translateSentence: (sentence: string) => Promise<string>,
 ): Promise<string> {
   const answers = new Map<string, Promise<string>>();
-  async function ask(sentence: string) {
+  async function ask(written: string) {
+    const sentence = pair.source === 'en' ? respellEnglish(written) : written;
     const answer = answers.get(sentence) ?? translateSentence(sentence);
     answers.set(sentence, answer);
     const output = (await answer).replace(/\s+/g, ' ').trim();
