@@ -6,6 +6,7 @@ import type { Pair, SentenceEngine } from '@/backend/engines/translation/types';
 import { Failure } from '@/backend/failure';
 import { chainsOf, installedModes, type Mode } from './modes';
 import { startPipeline, type Pipeline } from './pipeline';
+import { inStatementOrder } from './questions';
 import { polishSpanish } from './senses';
 
 /** Enough to keep every stage of a pipeline busy, and few enough for Pro to overtake. */
@@ -44,7 +45,7 @@ export function createApertium({ modeFolders }: { modeFolders?: string[] } = {})
       return pipelineFor(mode).translate(text);
     }
     async function work() {
-      let text = sentence;
+      let text = source === 'en' ? inStatementOrder(sentence) : sentence;
       // A pipeline that was killed while idle is found out only by the next sentence.
       for (const mode of chain?.modes ?? [])
         text = await step(mode, text).catch(() => step(mode, text));

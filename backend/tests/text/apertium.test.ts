@@ -26,6 +26,21 @@ test("takes a noun's everyday sense unless its context says otherwise", async ()
   assert.match(await sentence('Salida de emergencia'), /exit/i);
 });
 
+test("a traveller's questions and requests keep their meaning in Spanish", async () => {
+  for (const [english, spanish] of [
+    ['Does this dish contain nuts?', '¿Este plato contiene frutos secos?'],
+    ['Excuse me, where is the station?', '¿Perdón, dónde está la estación?'],
+    ['Where can I buy a ticket?', '¿Dónde puedo comprar un billete?'],
+    ['Can you help me, please?', '¿Me puedes ayudar, por favor?'],
+    ['Is there a lift?', '¿Hay un ascensor?'],
+    ["There's no hot water.", 'No hay agua caliente.'],
+    ['I want the breakfast.', 'Quiero el desayuno.'],
+    ['She wants to please her mother.', 'Quiere complacer su madre.'],
+  ]) {
+    assert.equal(await sentence(english, 'en', 'es'), spanish);
+  }
+});
+
 test('sentences sent together each get their own answer, unknown words unmarked', async () => {
   const numbers = Array.from({ length: 200 }, (_, at) => at + 2);
   const answers = await Promise.all(numbers.map((n) => sentence(`${n} gatos zxqv`)));
