@@ -66,7 +66,7 @@ export const tutorReplySchema = reviewSchema.extend({
 });
 export type TutorReply = z.infer<typeof tutorReplySchema>;
 
-/** The corrections so far, or more of the reply. An empty part says that work goes on. */
+/** The corrections so far, or more of the reply. */
 export const tutorPartSchema = z.object({
   review: reviewSchema.optional(),
   more: z.string().optional(),

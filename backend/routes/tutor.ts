@@ -15,8 +15,8 @@ import {
 import { replyInParts } from './reply-in-parts';
 import { jobOf } from './translate';
 
-/** Loading a model or a language can take longer than the app waits in silence. */
-const HEARTBEAT_MS = 2_000;
+/** Loading a model or a language is slow, and the app has no tutor to fall back on. */
+const PATIENCE_MS = 5 * 60_000;
 const TURNS_AT_ONCE = 4;
 const MAX_CONVERSATION_CHARS = 50_000;
 
@@ -53,13 +53,9 @@ export function tutorRoutes({ accounts: { identify }, tutor, log }: Services) {
           retryAfterSeconds: 2,
         });
       }
-      return replyInParts<TutorPart>(c, log, (emit) => {
-        inFlight.add(turn);
-        const heartbeat = setInterval(() => emit({}), HEARTBEAT_MS);
-        return tutor.respond(request, turn.userId, jobOf(c), emit).finally(() => {
-          clearInterval(heartbeat);
-          inFlight.delete(turn);
-        });
-      });
+      const answer = (emit: (part: TutorPart) => void) =>
+        tutor.respond(request, turn.userId, jobOf(c), emit).finally(() => inFlight.delete(turn));
+      inFlight.add(turn);
+      return replyInParts(c, log, answer, PATIENCE_MS);
     });
 }
