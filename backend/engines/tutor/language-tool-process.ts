@@ -27,6 +27,8 @@ export function createLanguageToolProcess() {
     const java = [
       '-Xmx2g',
       '-XX:+UseSerialGC',
+      // The optimising compiler doubles the work of a start, and short turns gain nothing from it.
+      '-XX:TieredStopAtLevel=1',
       '-XX:+ExitOnOutOfMemoryError',
       '-cp',
       path.join(LANGUAGE_TOOL_HOME, '*'),
