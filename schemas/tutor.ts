@@ -61,7 +61,7 @@ export type Review = z.infer<typeof reviewSchema>;
 export const tutorReplySchema = reviewSchema.extend({
   /** Empty where the backend has no chat model. */
   reply: z.string(),
-  /** No engine could look for mistakes, so the lack of corrections means nothing. */
+  /** No engine looked for mistakes, so the lack of corrections means nothing. */
   unchecked: z.literal(true).optional(),
 });
 export type TutorReply = z.infer<typeof tutorReplySchema>;

@@ -15,6 +15,9 @@ import { writeReply } from './reply';
 import { createThreads } from './threads';
 import { createTutorModel } from './tutor-model';
 
+/** A learner's mistakes often look like their own language, so the detector must be this sure. */
+const OWN_LANGUAGE_CONFIDENCE = 0.95;
+
 type Emit = (part: TutorPart) => void;
 
 export interface Tutor extends ManagedEngines {
@@ -39,6 +42,13 @@ export function createTutor(context: EngineContext & { translator: Translator })
     else if (!job.signal.aborted) log.fault(engine, error);
     return undefined;
   };
+
+  /** Learners also ask for help in their own language, which has nothing to correct. */
+  async function isInOwnLanguage({ text }: Turn, { lang, nativeLang }: TutorRequest, job: Job) {
+    if (lang === nativeLang) return false;
+    const found = await translator.detect(text, [lang], job).catch(() => undefined);
+    return found?.detectedLang === nativeLang && found.confidence >= OWN_LANGUAGE_CONFIDENCE;
+  }
 
   async function applyRules(turn: Turn, { lang, nativeLang }: TutorRequest, job: Job, emit: Emit) {
     const found = await languageTool.check(turn, lang, job.signal);
@@ -83,13 +93,15 @@ export function createTutor(context: EngineContext & { translator: Translator })
       throw new Failure('unsupported_language', `This server cannot tutor ${languageName(lang)}.`);
     }
 
+    const asksForHelp = turn && (await isInOwnLanguage(turn, request, job));
     const byRules =
-      turn && hasRules(lang)
+      turn && !asksForHelp && hasRules(lang)
         ? applyRules(turn, request, job, emit).catch(giveWay('LanguageTool', job))
         : undefined;
     const reply =
       (chat && (await converse(chat, request, userId, job, emit).catch(withoutModel))) ?? '';
     if (!turn) return { reply, corrections: [] };
+    if (asksForHelp) return { reply, corrections: [], unchecked: true };
 
     // After the reply, which the learner is waiting to read.
     const byModel =

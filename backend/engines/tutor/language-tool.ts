@@ -41,6 +41,8 @@ export interface Finding extends Edit {
 
 const MATTERS_OF_TASTE =
   /style|register|locale-violation|whitespace|redundan|typography|colloquial|variant|regional/i;
+const isMatterOfTaste = ({ rule }: Match) =>
+  MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`) || rule.id.includes('WHITESPACE');
 const lettersOf = (text: string) => text.replace(/[^\p{L}\p{M}\p{N}]/gu, '');
 const withoutAccents = (text: string) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 const wordCount = (text: string) => text.match(/\S+/g)?.length ?? 0;
@@ -60,7 +62,7 @@ function likeliestFix(match: Match, original: string): string | undefined {
     return respelled ?? (/^\p{Lu}/u.test(original) ? undefined : fixes[0]);
   }
   // The noun is what the learner meant, so the words before it give way.
-  const endsInNoun = /AGREEMENT.*_NOUN$/.test(match.rule.id);
+  const endsInNoun = /AGREEMENT.*_NOUN$|^D_N(?:_|$)/.test(match.rule.id);
   return (endsInNoun && fixes.find((fix) => lastWord(fix) === lastWord(original))) || fixes[0];
 }
 
@@ -81,12 +83,11 @@ function kindOf(match: Match, original: string, fix: string): MistakeKind {
 /** The mistakes that a learner would want to hear of, each with one fix. */
 export function findingsOf({ text, spoken }: Turn, matches: Match[]): Finding[] {
   return matches.flatMap((match) => {
-    const { offset: start, rule } = match;
+    const start = match.offset;
     const end = start + match.length;
     const original = text.slice(start, end);
     const fix = likeliestFix(match, original);
-    if (fix === undefined || MATTERS_OF_TASTE.test(`${rule.issueType} ${rule.category.id}`))
-      return [];
+    if (fix === undefined || isMatterOfTaste(match)) return [];
     const kind = kindOf(match, original, fix);
     // In mid-sentence a capital marks a name, even one that is a letter away from a word.
     const isName =

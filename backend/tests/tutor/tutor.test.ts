@@ -83,6 +83,21 @@ test('keeps the noun that the learner chose, and a name that opens the sentence'
   }
 });
 
+test('French keeps its noun too, and its spacing is not a mistake', async () => {
+  const { correctedText } = await say('Ça va? Je mange un pomme.', { lang: 'fr' });
+  assert.equal(correctedText, 'Ça va? Je mange une pomme.');
+});
+
+test("a question in the learner's own language is answered, and neither corrected nor praised", async () => {
+  assert.deepEqual(await say('How do you say that I am hungry?', { lang: 'fr' }), {
+    reply: '¡Qué bien! ¿Qué estudias?',
+    corrections: [],
+    unchecked: true,
+  });
+  const mixed = await say('Yo es estudiante de computer science');
+  assert.match(mixed.correctedText, /^Yo soy/);
+});
+
 test("merges the model's corrections, but only of words that the learner wrote", async () => {
   const corrections = [
     { original: 'es', fix: 'estoy', note: 'Clashes with the rules.' },
