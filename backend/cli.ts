@@ -31,7 +31,11 @@ async function forEachJob(run: (engines: ManagedEngines) => Promise<void>) {
 async function fetchModels(tags: string[]) {
   const languages = tags
     .flatMap((tag) => tag.split(',').filter(Boolean))
-    .map((tag) => findLanguage(tag)?.code ?? program.error(`"${tag}" is not a known language.`));
+    .map(
+      (tag) =>
+        findLanguage(tag)?.code ??
+        program.error(`"${tag}" is not a known language code, such as es or pt-BR.`),
+    );
   await forEachJob((engines) => engines.fetchModels(languages));
 }
 
@@ -63,7 +67,7 @@ program
 const models = program.command('models').description('download and check models');
 models
   .command('fetch <languages...>')
-  .description('download the models for these languages ahead of time')
+  .description('download the models for these codes (es fr) ahead of time')
   .action(fetchModels);
 models
   .command('check')

@@ -31,7 +31,7 @@ export async function startServer(config: Config, log: Log) {
     await once(server.listen(config.PORT, config.HOST), 'listening');
   } catch (error) {
     await close();
-    throw error;
+    throw new Error(`Cannot serve at this HOST and PORT: ${(error as Error).message}`);
   }
   const { port } = server.address() as AddressInfo;
   const host = config.HOST.includes(':') ? `[${config.HOST}]` : config.HOST;
