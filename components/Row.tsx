@@ -2,19 +2,24 @@ import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, shadows, space, themedStyles } from '@/lib/theme';
 import { Icon, type IconName } from './Icon';
+import { ProgressBar } from './ProgressBar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface RowProps {
   label: string;
   icon?: IconName;
+  /** An emoji, in the icon's place. */
+  flag?: string;
   description?: string;
   value?: string;
   destructive?: boolean;
   /** Replaces the chevron. */
   trailing?: ReactNode;
-  /** Drawn under the texts, such as a progress bar. */
+  /** Drawn under the texts. */
   children?: ReactNode;
+  /** From 0 to 1, as a bar at the bottom. */
+  progress?: number;
   onPress?: () => void;
   /** Makes the whole row a switch. */
   checked?: boolean;
@@ -22,8 +27,8 @@ interface RowProps {
 }
 
 export function Row(props: RowProps) {
-  const { label, icon, description, value, destructive, trailing, onPress, checked, testID } =
-    props;
+  const { label, icon, flag, description, value, destructive, progress } = props;
+  const { trailing, onPress, checked, testID } = props;
   const styles = useStyles();
   const isSwitch = checked !== undefined;
   const content = (
@@ -31,6 +36,11 @@ export function Row(props: RowProps) {
       {icon && (
         <View style={styles.tile}>
           <Icon name={icon} color={destructive ? 'danger' : 'secondaryOnFill'} />
+        </View>
+      )}
+      {!!flag && (
+        <View style={styles.tile} aria-hidden>
+          <Text variant="barTitle">{flag}</Text>
         </View>
       )}
       <View style={styles.texts}>
@@ -48,6 +58,11 @@ export function Row(props: RowProps) {
           </Text>
         )}
         {props.children}
+        {progress !== undefined && (
+          <View style={styles.progress}>
+            <ProgressBar progress={progress} label={label} />
+          </View>
+        )}
       </View>
       {isSwitch ? (
         <View style={[styles.track, checked && styles.trackOn]}>
@@ -118,6 +133,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
   },
   texts: { flex: 1 },
+  progress: { marginTop: space.sm },
   track: { width: 48, padding: 2, borderRadius: radius.full, backgroundColor: colors.muted },
   trackOn: { backgroundColor: colors.success, alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: radius.full, backgroundColor: colors.white },

@@ -13,5 +13,6 @@ export const { t, useT } = defineStrings('results', {
   download: 'Download {{language}} for offline use',
   noConnection: 'You are offline.',
   needsConnection: '{{language}} needs a connection.',
+  oneWayPack: 'The {{language}} pack works only the other way. This direction needs a connection.',
   preparing: 'The server is downloading this language. It happens only once.',
 });

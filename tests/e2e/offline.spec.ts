@@ -28,6 +28,9 @@ test.describe('with the app kept by the browser', () => {
     await expect
       .poll(() => storedRecords(page, 'history'))
       .toMatchObject([{ engine: 'offline', detectedLang: 'en', targetLang: 'fr', basic: true }]);
+
+    await page.getByTestId('swap-languages').click();
+    await expect(page.getByTestId('problem')).toContainText('French pack works only the other way');
   });
 });
 

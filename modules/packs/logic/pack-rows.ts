@@ -1,5 +1,5 @@
 import { languageName } from '@/schemas/languages';
-import type { OfflinePack, PackListing } from '@/schemas/packs';
+import { PACK_PIVOT, type OfflinePack, type PackListing } from '@/schemas/packs';
 import type { Activity, SavedPacks } from '../data/pack-store';
 
 export interface PackRow extends OfflinePack, Pick<PackListing, 'directions' | 'basic'> {
@@ -7,6 +7,8 @@ export interface PackRow extends OfflinePack, Pick<PackListing, 'directions' | '
   /** A version that translates is on this device, whatever has become of its update. */
   usable: boolean;
   updatable: boolean;
+  /** English stays while any other pack is here, since none works without it. */
+  deletable: boolean;
   activity: Activity | undefined;
 }
 
@@ -16,6 +18,7 @@ export function packRows(
 ): PackRow[] {
   const offeredByLang = Object.fromEntries((offered ?? []).map((pack) => [pack.lang, pack]));
   const langs = Object.keys({ ...offeredByLang, ...ready, ...unfinished });
+  const pivotInUse = Object.keys({ ...ready, ...unfinished }).some((lang) => lang !== PACK_PIVOT);
   return langs
     .flatMap((lang): PackRow | [] => {
       const [installed, latest, activity] = [ready[lang], offeredByLang[lang], activities[lang]];
@@ -34,6 +37,7 @@ export function packRows(
         sizeIsEstimate: shown.version === null,
         usable: !!installed,
         updatable: !!installed && !!latest && isImprovement(latest, installed),
+        deletable: !!installed && !(lang === PACK_PIVOT && pivotInUse),
         activity,
       };
     })

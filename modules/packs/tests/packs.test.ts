@@ -66,6 +66,13 @@ test('a pack becomes ready with its true size, and brings English along', async 
   });
 });
 
+test('English can be deleted only once no other pack needs it', async () => {
+  await downloadPack('es');
+  expect([row('en').deletable, row('es').deletable]).toEqual([false, true]);
+  await deletePack('es');
+  expect([row('en').deletable, row('es').deletable]).toEqual([true, false]);
+});
+
 test.each([
   ['is cut', (piece) => new HttpResponse(piece.subarray(0, piece.length * 0.6), { status: 206 })],
   ['meets a Wi-Fi sign-in page', () => HttpResponse.html('<h1>Sign in</h1>')],

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/Button';
-import { ProgressBar } from '@/components/ProgressBar';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { space } from '@/lib/theme';
+import { flagOf } from '@/modules/languages';
 import { languageName } from '@/schemas/languages';
 import { cancelDownload, downloadPack } from '../logic/downloads';
 import type { PackRow } from '../logic/pack-rows';
@@ -33,12 +33,6 @@ const STATUS_COLORS = {
   ready: 'success',
   failed: 'danger',
 } as const;
-const ICONS = {
-  none: 'globe',
-  downloading: 'globe',
-  ready: 'check',
-  failed: 'alert-triangle',
-} as const;
 
 export function PackRowView({ pack, onDelete }: { pack: PackRow; onDelete: () => void }) {
   const t = useT();
@@ -52,7 +46,7 @@ export function PackRowView({ pack, onDelete }: { pack: PackRow; onDelete: () =>
         ? 'retry'
         : state === 'ready' && pack.updatable && 'update';
   const removal =
-    state === 'downloading' || state === 'failed' ? 'cancel' : state === 'ready' && 'delete';
+    state === 'downloading' || state === 'failed' ? 'cancel' : pack.deletable && 'delete';
 
   const actions = (
     <View style={styles.actions}>
@@ -76,9 +70,10 @@ export function PackRowView({ pack, onDelete }: { pack: PackRow; onDelete: () =>
 
   return (
     <Row
-      icon={ICONS[state]}
+      flag={flagOf(lang)}
       label={language}
       description={describe(pack, t)}
+      progress={state === 'downloading' ? pack.progress : undefined}
       trailing={actions}
       testID={`pack-${lang}`}
     >
@@ -92,16 +87,8 @@ export function PackRowView({ pack, onDelete }: { pack: PackRow; onDelete: () =>
           {status}
         </Text>
       )}
-      {state === 'downloading' && (
-        <View style={styles.progress}>
-          <ProgressBar progress={pack.progress} label={language} />
-        </View>
-      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { gap: space.xs },
-  progress: { marginTop: space.sm },
-});
+const styles = StyleSheet.create({ actions: { gap: space.xs } });

@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { useIsOnline } from '@/lib/connection';
 import { useCommon } from '@/lib/strings';
 import { LimitNotice, useMayTranslate } from '@/modules/entitlement';
+import { usePacks } from '@/modules/packs';
 import type { Problem } from '@/modules/translation';
 import { languageName } from '@/schemas/languages';
 import { t, useT } from '../strings';
@@ -13,7 +14,8 @@ import { t, useT } from '../strings';
 export function problemMessage(problem: Exclude<Problem, { kind: 'limit' }>): string {
   if (problem.kind === 'unclear') return t('unclear');
   if ('lang' in problem) {
-    const key = problem.kind === 'needs-pack' ? 'download' : 'needsConnection';
+    const lack = usePacks.getState().ready[problem.lang] ? 'oneWayPack' : 'needsConnection';
+    const key = problem.kind === 'needs-pack' ? 'download' : lack;
     return t(key, { language: languageName(problem.lang) });
   }
   return problem.message ?? t('failed');
