@@ -1,16 +1,23 @@
 import type { ComponentProps } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { useCommon } from '@/lib/strings';
 import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '@/lib/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text, textStyle } from './Text';
 
+// A phone's field grows by itself.
+const GROWS_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
+
 /** Bare text entry in the theme's type and colours. */
 export function Input({ style, ...rest }: TextInputProps & { ref?: React.Ref<TextInput> }) {
   const styles = useStyles();
   return (
-    <TextInput placeholderTextColor={useColors().muted} {...rest} style={[styles.input, style]} />
+    <TextInput
+      placeholderTextColor={useColors().muted}
+      {...rest}
+      style={[styles.input, rest.multiline && GROWS_WITH_TEXT, style]}
+    />
   );
 }
 

@@ -11,6 +11,7 @@ import { Text } from './Text';
 
 interface ScreenProps {
   title: string;
+  subtitle?: string;
   /** A tab has the gear and sits above the tab bar; any other screen has a back button. */
   tab?: boolean;
   actions?: ReactNode;
@@ -45,9 +46,16 @@ export function Screen(props: ScreenProps) {
               testID="back"
             />
           )}
-          <Text role="heading" variant="barTitle" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.fill}>
+            <Text role="heading" variant="barTitle" numberOfLines={1}>
+              {title}
+            </Text>
+            {!!props.subtitle && (
+              <Text variant="caption" color="secondary" numberOfLines={1}>
+                {props.subtitle}
+              </Text>
+            )}
+          </View>
           {actions}
           {tab && (
             <IconButton
@@ -94,7 +102,6 @@ const useStyles = themedStyles((colors) => {
       paddingHorizontal: space.sm,
     },
     tabHeader: { paddingLeft: space.lg },
-    title: { flex: 1 },
     body: { ...column, flex: 1 },
     content: { flexGrow: 1, padding: space.lg, gap: space.lg },
     fill: { flex: 1 },

@@ -57,5 +57,5 @@ export function useDictation({ id, lang }: TutorSession) {
       pressedAt.current = undefined;
     },
   };
-  return { transcript, failure, handlers };
+  return { transcript, failure, handlers, dismissFailure: () => setFailure(undefined) };
 }

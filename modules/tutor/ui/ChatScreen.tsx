@@ -100,7 +100,8 @@ export function ChatScreen({ id }: { id: string }) {
   const open = isPro || answering;
   return (
     <Screen
-      title={t('chatTitle', { language: languageName(session.lang), level: t(session.level) })}
+      title={languageName(session.lang)}
+      subtitle={[t(session.level), session.topic].filter(Boolean).join(' · ')}
       scrolls={false}
       actions={
         <IconButton

@@ -1,4 +1,4 @@
-import { Platform, View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { NoteCard } from '@/components/Card';
 import { Input } from '@/components/Field';
@@ -15,9 +15,6 @@ import { MAX_TURN_CHARS, type TutorSession } from '@/schemas/tutor';
 import { canSend, sendTurn, setDraft, useExchanges } from '../logic/conversation';
 import { useDictation } from '../logic/use-dictation';
 import { useT } from '../strings';
-
-// A phone's field grows by itself.
-const GROWS_WITH_TEXT = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
 function FailedTurn({ failure, onRetry }: { failure: ApiError; onRetry: () => void }) {
   const t = useT();
@@ -88,11 +85,14 @@ export function Composer({ session }: { session: TutorSession }) {
           aria-label={t('message')}
           placeholder={t('message')}
           value={draft}
-          onChangeText={(text) => setDraft(session.id, text)}
+          onChangeText={(text) => {
+            dictation.dismissFailure();
+            setDraft(session.id, text);
+          }}
           multiline
           // The phone's own corrections would hide the mistakes that the learner came to find.
           autoCorrect={false}
-          style={[styles.input, GROWS_WITH_TEXT]}
+          style={styles.input}
           testID="tutor-input"
         />
         <IconButton

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
@@ -11,6 +11,7 @@ import { languageName } from '@/schemas/languages';
 import { LEVELS, MAX_TOPIC_CHARS, type Level, type TutorSession } from '@/schemas/tutor';
 import { useCatalogue } from '@/state/catalogue';
 import { useSettings } from '@/state/settings';
+import { prepareTutor } from '../logic/conversation';
 import { useT } from '../strings';
 
 const TOPICS = ['topicTravel', 'topicFood', 'topicWork', 'topicHobbies'] as const;
@@ -37,12 +38,16 @@ export function SetupForm({
     (code) => code && (offered?.includes(code) ?? true),
   );
   const level = chosen.level ?? last?.level ?? 'beginner';
+  useEffect(() => {
+    if (lang) prepareTutor(lang);
+  }, [lang]);
 
   return (
     <View style={styles.form} testID="tutor-setup">
       <RowGroup label={t('language')}>
         <Row
-          label={lang ? `${flagOf(lang)}  ${languageName(lang)}` : t('chooseLanguage')}
+          flag={lang && flagOf(lang)}
+          label={lang ? languageName(lang) : t('chooseLanguage')}
           onPress={() => setPicking(true)}
           testID="tutor-language"
         />
@@ -105,7 +110,7 @@ export function SetupForm({
 }
 
 const styles = StyleSheet.create({
-  form: { gap: space.xl },
+  form: { gap: space.lg },
   group: { gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, marginTop: space.xs },
 });

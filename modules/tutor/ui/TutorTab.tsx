@@ -7,6 +7,7 @@ import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { space } from '@/lib/theme';
 import { ProGate } from '@/modules/entitlement';
+import { flagOf } from '@/modules/languages';
 import { languageName } from '@/schemas/languages';
 import type { TutorSession } from '@/schemas/tutor';
 import { refreshCatalogue, useCatalogue } from '@/state/catalogue';
@@ -17,6 +18,7 @@ import { CorrectsOnlyNotice } from './CorrectsOnlyNotice';
 import { SetupForm, type ChatChoice } from './SetupForm';
 
 const CHATS_A_PAGE = 20;
+const dayFormat = new Intl.DateTimeFormat(undefined, { month: 'short', day: 'numeric' });
 
 const openChat = ({ id }: TutorSession) => router.push({ pathname: '/chat/[id]', params: { id } });
 const hasContent = ({ preview, draft }: TutorSession) => preview !== '' || draft !== '';
@@ -31,13 +33,13 @@ function PastChats({ sessions }: { sessions: TutorSession[] }) {
         {sessions.slice(0, shown).map((session) => (
           <Row
             key={session.id}
-            icon="message-circle"
+            flag={flagOf(session.lang)}
             label={t('chatTitle', {
               language: languageName(session.lang),
               level: t(session.level),
             })}
             description={session.preview || session.draft.slice(0, 80)}
-            value={[session.topic, new Date(session.updatedAt).toLocaleDateString()]
+            value={[session.topic, dayFormat.format(new Date(session.updatedAt))]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => openChat(session)}
@@ -98,4 +100,4 @@ export function TutorTab() {
   );
 }
 
-const styles = StyleSheet.create({ page: { padding: space.xl, gap: space.xl } });
+const styles = StyleSheet.create({ page: { padding: space.lg, gap: space.lg } });
