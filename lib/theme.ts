@@ -17,6 +17,7 @@ const light = {
   success: '#047857',
   pro: '#7C3AED',
   proTint: '#F0F0FF',
+  warning: '#92400E',
   danger: '#DC2626',
   /** Under a white label. */
   dangerFill: '#DC2626',
@@ -47,6 +48,7 @@ const dark: Colors = {
   success: '#10B981',
   pro: '#A78BFA',
   proTint: '#2E1065',
+  warning: '#FCD34D',
   danger: '#F87171',
 };
 

@@ -12,6 +12,9 @@ import { flagOf, labelOf } from '../logic/language-options';
 import { useT } from '../strings';
 import { LanguagePicker } from './LanguageList';
 
+/** A longer name takes the flag's room, or on a narrow screen the chevron's. */
+const SHORT_NAME_CHARS = 8;
+
 type Side = 'source' | 'target';
 type Pair = Record<Side, string>;
 
@@ -55,20 +58,24 @@ export function LanguageBar({
     onChange({ ...pair, [side]: code, ...(turned && { [other]: pair[side] }) });
   }
 
-  const button = (side: Side) => (
-    <Touchable
-      aria-label={t('chosen', { side: titles[side], language: labelOf(pair[side]) })}
-      onPress={() => setPicking(side)}
-      testID={`${side}-language`}
-      style={styles.button}
-    >
-      {roomy && <Text>{flagOf(pair[side])}</Text>}
-      <Text weight="medium" numberOfLines={1} style={styles.name}>
-        {pair[side] === AUTO ? t('autoShort') : labelOf(pair[side])}
-      </Text>
-      <Icon name="chevron-down" size={16} />
-    </Touchable>
-  );
+  function button(side: Side) {
+    const name = pair[side] === AUTO ? t('autoShort') : labelOf(pair[side]);
+    const short = name.length <= SHORT_NAME_CHARS;
+    return (
+      <Touchable
+        aria-label={t('chosen', { side: titles[side], language: labelOf(pair[side]) })}
+        onPress={() => setPicking(side)}
+        testID={`${side}-language`}
+        style={styles.button}
+      >
+        {roomy && short && <Text>{flagOf(pair[side])}</Text>}
+        <Text weight="medium" numberOfLines={1} style={styles.name}>
+          {name}
+        </Text>
+        {(roomy || short) && <Icon name="chevron-down" size={16} />}
+      </Touchable>
+    );
+  }
 
   return (
     <View style={styles.bar}>

@@ -3,13 +3,26 @@ import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { radius, shadows, space, themedStyles } from '@/lib/theme';
+import { radius, shadows, space, themedStyles, type ColorName } from '@/lib/theme';
 import type { Phrase } from '@/schemas/records';
-import { BasicNotice } from './ResultCard';
+import { useT } from '../strings';
 
 /** More than two lines can show, so that long texts cost nothing to lay out. */
 const PREVIEW_CHARS = 240;
 const preview = (text: string) => text.slice(0, PREVIEW_CHARS).replace(/\s+/g, ' ');
+
+function Caption(props: { text: string; icon?: IconName; color?: ColorName }) {
+  const { text, icon, color = 'secondary' } = props;
+  const styles = useStyles();
+  return (
+    <View style={styles.caption}>
+      {icon && <Icon name={icon} size={14} />}
+      <Text variant="caption" color={color} style={styles.captionText}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 interface PhraseCardProps {
   phrase: Phrase;
@@ -31,18 +44,12 @@ export function PhraseCard({
   onPress,
   testID,
 }: PhraseCardProps) {
+  const t = useT();
   const styles = useStyles();
   return (
     <View style={styles.card}>
       <Touchable onPress={onPress} testID={testID} style={styles.texts}>
-        {!!caption && (
-          <View style={styles.caption}>
-            {icon && <Icon name={icon} size={14} />}
-            <Text variant="caption" color="secondary" style={styles.captionText}>
-              {caption}
-            </Text>
-          </View>
-        )}
+        {!!caption && <Caption icon={icon} text={caption} />}
         <Text weight="medium" lang={phrase.sourceLang} numberOfLines={2}>
           {preview(phrase.sourceText)}
         </Text>
@@ -54,7 +61,7 @@ export function PhraseCard({
             {note}
           </Text>
         )}
-        {phrase.basic && <BasicNotice />}
+        {phrase.basic && <Caption color="warning" text={t('basic')} />}
       </Touchable>
       <View style={styles.actions}>{actions}</View>
     </View>

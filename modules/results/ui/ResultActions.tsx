@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
 import { tapFeedback } from '@/lib/haptics';
 import { copyText, shareText } from '@/lib/sharing';
 import { common } from '@/lib/strings';
+import { themedStyles } from '@/lib/theme';
 import { showToast } from '@/lib/toast';
 import { SpeakButton } from '@/modules/speech';
 import type { Bookmark, Phrase } from '@/schemas/records';
@@ -27,6 +30,7 @@ export function BookmarkButton({
   testID = 'bookmark',
 }: PhraseProps & { testID?: string }) {
   const t = useT();
+  const styles = useStyles();
   const bookmarked = useIsBookmarked(phrase);
   useEffect(() => void useBookmarks.load(), []);
 
@@ -37,19 +41,22 @@ export function BookmarkButton({
   }
 
   return (
-    <IconButton
-      icon="bookmark"
-      kind={bookmarked ? 'primary' : 'plain'}
-      label={t(bookmarked ? 'unbookmark' : 'bookmark')}
+    <Touchable
+      aria-label={t(bookmarked ? 'unbookmark' : 'bookmark')}
       onPress={() => void toggle()}
+      style={styles.bookmark}
       testID={testID}
-    />
+    >
+      {bookmarked && <View style={styles.ribbon} />}
+      <Icon name="bookmark" color="link" />
+    </Touchable>
   );
 }
 
 /** Speak, copy, bookmark and share. */
 export function ResultActions({ phrase, historyId }: PhraseProps) {
   const t = useT();
+  const styles = useStyles();
   const text = phrase.translatedText;
   return (
     <View style={styles.actions}>
@@ -73,6 +80,18 @@ export function ResultActions({ phrase, historyId }: PhraseProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   actions: { flexDirection: 'row', justifyContent: 'flex-end' },
-});
+  bookmark: { alignItems: 'center', justifyContent: 'center' },
+  // Fills the outline, since Feather has no solid icons. The clear bottom border is the notch.
+  ribbon: {
+    position: 'absolute',
+    width: 12,
+    height: 14,
+    borderColor: colors.link,
+    borderLeftWidth: 6,
+    borderRightWidth: 6,
+    borderBottomWidth: 4,
+    borderBottomColor: 'transparent',
+  },
+}));

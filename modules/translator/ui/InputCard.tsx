@@ -19,9 +19,6 @@ import { chooseSource, editText, UNCLEAR, useTyping } from '../logic/typing';
 import { t, useT } from '../strings';
 import { onPaste } from './paste-event';
 
-/** Past this the box is taller, so that a paragraph can be read while it is edited. */
-const TALL_FROM_CHARS = 100;
-
 async function pasteFromClipboard() {
   const text = await Clipboard.getStringAsync().catch(() => '');
   if (text.trim()) editText(text, { pasted: true });
@@ -112,11 +109,7 @@ export function InputCard() {
         aria-label={t('inputLabel')}
         placeholder={t('placeholder')}
         testID="translate-input"
-        style={[
-          styles.input,
-          length > TALL_FROM_CHARS && styles.tall,
-          !!lang && isRightToLeft(lang) && styles.rightToLeft,
-        ]}
+        style={[styles.input, !!lang && isRightToLeft(lang) && styles.rightToLeft]}
       />
       {excess > 0 && (
         <Text role="alert" variant="small" color="danger">
@@ -162,13 +155,13 @@ const styles = StyleSheet.create({
   input: {
     fontSize: 18,
     lineHeight: 26,
-    height: 84,
+    minHeight: 84,
+    maxHeight: 182,
     padding: 0,
     textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { height: 182 },
   rightToLeft: { textAlign: 'right' },
   footer: { gap: space.sm },
   camera: { width: 72 },
