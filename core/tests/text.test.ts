@@ -247,6 +247,17 @@ test('any line is the sum of its sentences, and cleaning twice changes nothing',
     SEED,
   ));
 
+test('any text, however odd, gives a translation or a named rejection', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary', maxLength: 900, size: 'max' }), (text) =>
+      through(same, text, 'en', 'de').then(
+        ({ asked }) => asked.every((sentence) => /\p{L}/u.test(sentence)),
+        (error) => error instanceof TranslationRejected,
+      ),
+    ),
+    SEED,
+  ));
+
 test('English answered with other English is a failure, but a name may pass through', async () => {
   const answering = (text, answer) =>
     translateText(text, { source: 'en', target: 'fr' }, async () => answer);

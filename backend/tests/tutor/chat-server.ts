@@ -7,7 +7,9 @@ export async function startChatServer(answer) {
   const requests = [];
   const server = createServer(async (request, response) => {
     const body = await json(request);
-    requests.push({ path: request.url, authorization: request.headers.authorization, ...body });
+    const { url: path, headers } = request;
+    const closed = once(response, 'close');
+    requests.push({ path, authorization: headers.authorization, closed, ...body });
     const event = (choice) => response.write(`data: ${JSON.stringify({ choices: [choice] })}\n\n`);
     response.setHeader('Content-Type', 'text/event-stream');
     try {

@@ -72,6 +72,9 @@ test('every turn of a long chat continues a prompt that the model has already re
     read = [...prompt, chat.at(-1)];
     threads.remember('learner', read, async (kept) => (read = kept));
   }
+  const next = [...chat.slice(-29), { role: 'user', text: 'one more' }];
+  assert.ok((await threads.recall('learner', next)).length > 30);
+  assert.deepEqual(await threads.recall('someone else', next), next);
   const another = chat.slice(-30).map((message) => ({ ...message, text: 'another chat' }));
   assert.deepEqual(await threads.recall('learner', another), another);
 });

@@ -155,6 +155,22 @@ test('either engine works without the other', async () => {
   assert.doesNotMatch(backend.logged.join(), /estudiante|Habari/);
 });
 
+test("a learner who hangs up ends the model's reply, and can ask again", async () => {
+  model.reply = (write) => new Promise(() => write('Érase una vez'));
+  // More often than one user may have turns at once.
+  for (let turns = 0; turns < 5; turns++) {
+    const { body } = await fetch(`${backend.url}/tutor`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${pro.sessionToken}`, Accept: 'application/x-ndjson' },
+      body: JSON.stringify(turn('', { messages: [] })),
+    });
+    await body.cancel();
+    await server.requests[turns].closed;
+  }
+  model.reply = (write) => void write('Hola.');
+  assert.equal((await say('Hola')).reply, 'Hola.');
+});
+
 test('bad input is named', async () => {
   const codeOf = async (...args) => (await say(...args)).error.code;
   assert.equal(await codeOf('  '), 'bad_request');
