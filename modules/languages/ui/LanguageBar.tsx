@@ -13,7 +13,7 @@ import { useT } from '../strings';
 import { LanguagePicker } from './LanguageList';
 
 /** A longer name takes the flag's room, or on a narrow screen the chevron's. */
-const SHORT_NAME_CHARS = 8;
+const SHORT_NAME_CHARS = 7;
 
 type Side = 'source' | 'target';
 type Pair = Record<Side, string>;
