@@ -17,7 +17,7 @@ export async function translateRows(
   const translations = { ...shown };
   const { sent } = chooseBlocks(rows);
   const missing = sent.filter(({ id }) => !translations[id]);
-  // A reply that was cut after its last block gave no language and no history item.
+  // A reply that was cut after its last block named no language.
   const blocks = missing.length > 0 || earlier ? missing : sent;
   if (blocks.length === 0) return { status: 'dropped' };
 
@@ -38,8 +38,8 @@ export async function translateRows(
       note(block);
       batch ??= setTimeout(show, BATCH_MS);
     },
-    describe(result) {
-      result.blocks.forEach(note);
+    describe(translated) {
+      translated.forEach(note);
       return photoTexts(rows, ({ block }) => translations[block.id]?.text);
     },
   });

@@ -1,4 +1,5 @@
 import './support/use-phone';
+import { waitFor } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { useHistory } from '@/state/history';
 import { mockBackend, refusal } from '@/tests/msw/backend';
@@ -109,27 +110,67 @@ test('a retry that fails too takes no plate away', async () => {
   ]);
 });
 
-test('a photo stopped after its last block still gets its language and history item', async () => {
+/** Resolves once the first block shows. `end` sends the rest of the reply, and `cut` breaks it off. */
+async function showFirstBlock(dishes) {
   const { readable, writable } = new TextEncoderStream();
   const writer = writable.getWriter();
+  const send = (value) => writer.write(`${JSON.stringify(value)}\n`);
+  let blocks, signal;
   const unfinished = async ({ request }) => {
-    const [{ id }] = (await request.json()).blocks;
-    void writer.write(`${JSON.stringify({ part: { id, text: 'Huhn' } })}\n`);
+    blocks = (await request.json()).blocks.map(({ id, text }) => ({ id, text: `de: ${text}` }));
+    signal = request.signal;
+    void send({ part: blocks[0] });
     return new HttpResponse(readable);
   };
   backend.server.use(http.post('*/translate/blocks', unfinished, { once: true }));
-  const photo = savePhoto({ ...PHOTO, lines: [line('Pollo', 100, 100)] });
-  const session = new PhotoSession(photo, { source: 'es', target: 'de' });
-  const stopped = session.resume();
+  const photo = savePhoto({ ...PHOTO, lines: stack(dishes, 100, 100) });
+  const session = new PhotoSession(photo, { source: 'auto', target: 'de' });
+  const finished = session.resume();
   await new Promise((resolve) =>
-    session.store.subscribe(() => shown(session)[0] === 'Huhn' && resolve()),
+    session.store.subscribe(() => session.hasShownTranslation && resolve()),
   );
-  expect(session.hasShownTranslation).toBe(true);
-  await Promise.all([session.stop(), writer.close(), stopped]);
+  const reply = { blocks, detectedLang: 'es', confidence: 0.9, engine: 'online', basic: true };
+  const cut = () => Promise.all([writer.close(), finished]);
+  const end = () => Promise.all([send({ ...reply, usage: backend.usage() }), cut()]);
+  return { session, signal, end, cut };
+}
+
+test('a photo that is closed after its first block is in history at once, and then whole', async () => {
+  const { session, end } = await showFirstBlock(['Pollo', 'Flan']);
+  session.close();
+  await waitFor(() =>
+    expect(useHistory.getState().items).toMatchObject([
+      { mode: 'photo', sourceText: 'Pollo\nFlan', translatedText: 'de: Pollo\nFlan' },
+    ]),
+  );
+
+  await end();
+  expect(useHistory.getState().items).toMatchObject([
+    { sourceLang: 'es', basic: true, translatedText: 'de: Pollo\nde: Flan' },
+  ]);
+});
+
+test('a first reply that breaks off leaves what it showed in history', async () => {
+  const { cut } = await showFirstBlock(['Pollo', 'Flan']);
+  await cut();
+  expect(useHistory.getState().items).toMatchObject([{ translatedText: 'de: Pollo\nFlan' }]);
+});
+
+test('a new target hangs up on the old reply, which never reaches history', async () => {
+  const { session, signal, end } = await showFirstBlock(['Pollo', 'Flan']);
+  await session.setPair({ source: 'auto', target: 'fr' });
+  expect(signal.aborted).toBe(true);
+  await end();
+  expect(useHistory.getState().items).toMatchObject([{ translatedText: 'fr: Pollo\nfr: Flan' }]);
+});
+
+test('a photo stopped after its last block gets its language from a retry', async () => {
+  const { session, cut } = await showFirstBlock(['Pollo']);
+  await Promise.all([session.stop(), cut()]);
 
   await session.resume();
-  expect(session.store.getState().result.sourceLang).toBe('es');
-  expect(useHistory.getState().items).toMatchObject([{ sourceText: 'Pollo' }]);
+  expect(session.store.getState().result.sourceLang).toBe('en');
+  expect(useHistory.getState().items).toMatchObject([{ sourceLang: 'en', sourceText: 'Pollo' }]);
 });
 
 test.each([

@@ -21,6 +21,15 @@ export type Outcome<Result> =
 type Options = Omit<Attempt, 'operationId'>;
 type Texts = Pick<HistoryItem, 'sourceText' | 'translatedText'>;
 
+/** Only the end of a reply names the detected language and the engine. */
+const unfinished = ({ source, target }: PairChoice): Translated => ({
+  sourceLang: source,
+  targetLang: target,
+  detectedLang: null,
+  confidence: 0,
+  engine: 'online',
+});
+
 /**
  * One typed input, photo or recording. However many calls it takes, it counts once, opens the
  * paywall once and keeps one history item: allowance, engine, count, history, ad.
@@ -30,6 +39,7 @@ export class Operation {
   private createdAt: string | undefined;
   private counted = false;
   private paywallShown = false;
+  private blocksCall: AbortController | undefined;
 
   constructor(private readonly mode: HistoryItem['mode']) {}
 
@@ -49,28 +59,45 @@ export class Operation {
     return outcome;
   }
 
-  /** `describe` gives the whole photo's texts for its history item, earlier blocks included. */
+  /**
+   * `describe` gives the whole photo's texts for its history item, earlier blocks included. A photo
+   * counts once a block has shown, so a call that is left after that runs on, to complete the item.
+   */
   async translateBlocks(
     blocks: TextBlock[],
     pair: PairChoice,
     options: Options & {
       onBlock: (block: TranslatedBlock) => void;
-      describe: (result: BlocksResult) => Texts;
+      describe: (translated: TranslatedBlock[]) => Texts;
     },
   ): Promise<Outcome<BlocksResult>> {
+    const { signal, describe } = options;
+    if (signal.aborted) return { status: 'dropped' };
+    this.blocksCall?.abort();
+    const call = (this.blocksCall = new AbortController());
     let shown = false;
     const onBlock = (block: TranslatedBlock) => {
-      if (options.signal.aborted) return;
+      if (signal.aborted) return;
       shown ||= !block.unchanged;
       options.onBlock(block);
     };
-    const outcome = await this.translate(options, (attempt) =>
+    const keepShown = () => {
+      if (shown && !this.historyId) this.save(unfinished(pair), describe([]));
+    };
+    const onLeft = () => {
+      if (!shown) return call.abort();
+      this.count({});
+      keepShown();
+    };
+
+    signal.addEventListener('abort', onLeft);
+    const outcome = await this.translate({ ...options, signal: call.signal }, (attempt) =>
       blocksFromEngine(blocks, pair, attempt, onBlock),
     );
-    if (outcome.status === 'done') this.save(outcome.result, options.describe(outcome.result));
-    // The backend counts a photo that is left once a block has shown.
-    if (outcome.status === 'dropped' && shown) this.count({});
-    return outcome;
+    signal.removeEventListener('abort', onLeft);
+    if (outcome.status === 'done') this.save(outcome.result, describe(outcome.result.blocks));
+    else keepShown();
+    return signal.aborted ? { status: 'dropped' } : outcome;
   }
 
   /** For a step that is refused at the limit but not counted, such as reading a photo. */

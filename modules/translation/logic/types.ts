@@ -9,7 +9,7 @@ export interface PairChoice {
 }
 
 export interface Translated {
-  /** Never `auto`, unless the text had no words. */
+  /** Never `auto`, unless the text had no words or the reply broke off. */
   sourceLang: string;
   targetLang: string;
   detectedLang: string | null;

@@ -14,7 +14,11 @@ test('a photo that is left after its first block is counted, and stays free whil
   const outcome = await photo.translateBlocks(
     [{ id: '1', text: 'Soup' }],
     { source: 'en', target: 'es' },
-    { signal: leave.signal, onBlock: () => leave.abort() },
+    {
+      signal: leave.signal,
+      onBlock: () => leave.abort(),
+      describe: () => ({ sourceText: 'Soup', translatedText: 'Sopa' }),
+    },
   );
   expect(outcome.status).toBe('dropped');
   expect([allowance.permits(photo.id), allowance.permits('another')]).toEqual([true, false]);
