@@ -9,6 +9,9 @@ const UNSPACED = String.raw`[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}
 const STRAY_SPACE = new RegExp(`(?<=${UNSPACED}) +(?=${UNSPACED})`, 'gu');
 // The Greek data has the micro sign too, and gives it for μ, or both.
 const MICRO_FOR_MU = /μµ|µμ|µ(?=\p{sc=Greek})/gu;
+// Korean and Japanese fonts draw the backslash as their currency's sign, and the data learnt that.
+const BACKSLASH_FOR_SIGN = /\\(?= ?\d)/g;
+const CURRENCY_SIGNS: Record<string, string> = { kor: '₩', jpn: '¥' };
 // Borders and leader dots, read as punctuation.
 const STRAY_MARKS = /^[\s|_~=—‘'`:;.,\\/[\]]+|[\s|_~=—‘`\\/[\]]+$|[\u200e\u200f]/g;
 
@@ -76,6 +79,7 @@ export function openTesseract({ folder, gzip }: TesseractData) {
             const clean = text
               .replace(/\s+/g, ' ')
               .replace(STRAY_SPACE, '')
+              .replace(BACKSLASH_FOR_SIGN, CURRENCY_SIGNS[task.data] ?? '$&')
               .replace(STRAY_MARKS, '')
               .replace(MICRO_FOR_MU, 'μ');
             results[task.which]![index] = {

@@ -52,6 +52,17 @@ for (const engine of ENGINES) {
       );
     });
 
+    test('a won sign is part of its price, not of its dish', async () => {
+      const lines = RULED.map(([dish, cost], row) => {
+        return { text: `${dish} ₩${cost}`, font, x: 150, y: rowY(row), size: 34 };
+      });
+      const rows = groupLines((await read(await draw(lines), 'ko')).lines);
+      assert.deepEqual(
+        rows.map(({ prices }) => prices[0]?.text.replace('W', '₩')),
+        RULED.map(([, cost]) => `₩${cost}`),
+      );
+    });
+
     if (engine !== 'PP-OCRv6') return;
     test('an ellipsis and small type are not taken for leaders', async () => {
       const texts = ['Un momento... ya vamos con su mesa', 'no somos unos camareros comunes'];
