@@ -14,6 +14,7 @@ import { toParagraphs, type Paragraph } from './paragraphs';
 import { toPieces, type Cut, type Kind, type Piece } from './pieces';
 import { tiePrices } from './price-ties';
 import { bareDish, barePrice } from './prices';
+import type { ColourAt } from './print';
 import { inReadingOrder } from './reading-order';
 import { readsRightToLeft } from './scripts';
 
@@ -96,9 +97,12 @@ function sortRows(rows: Row[], pieces: Piece[], rightToLeft: boolean): Row[] {
   return inReadingOrder(placed);
 }
 
-/** Groups the lines of an upright photo into blocks, in reading order, each with its prices. */
-export function groupLines(lines: RecognizedLine[]): Row[] {
-  const pieces = toPieces(lines);
+/**
+ * Groups the lines of an upright photo into blocks, in reading order, each with its prices. Given the
+ * photo's colours, it also keeps the cells of a table apart.
+ */
+export function groupLines(lines: RecognizedLine[], colourAt?: ColourAt): Row[] {
+  const pieces = toPieces(lines, colourAt);
   const wording = pieces.filter(({ kind }) => kind === 'words');
   const rightToLeft = readsRightToLeft(wording.map(({ text }) => text).join(''));
   const ties = tiePrices(pieces, rightToLeft);

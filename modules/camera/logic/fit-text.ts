@@ -80,14 +80,19 @@ const setLines = (lines: Line[], fontSize: number, cut: boolean): SetText => ({
   cut,
 });
 
+export interface Space extends Size {
+  /** In lines: what is left empty if the text wraps. */
+  wrapGap: number;
+}
+
 /** The text at the largest size in the range at which all of it fits, with no word broken. */
-export function fitText(units: Unit[], space: Size, largest: number, least: number) {
+export function fitText(units: Unit[], space: Space, largest: number, least: number) {
   const longestWord = Math.max(...units.map(({ inkWidth }) => inkWidth));
   let fontSize = Math.min(largest, space.width / longestWord, space.height / LEADING);
   for (; fontSize >= least; fontSize *= 0.95) {
     const lines = wrap(units, space.width / fontSize);
-    if (lines.length * LEADING * fontSize <= space.height + 1e-6)
-      return setLines(lines, fontSize, false);
+    const depth = lines.length > 1 ? lines.length + space.wrapGap : 1;
+    if (depth * LEADING * fontSize <= space.height + 1e-6) return setLines(lines, fontSize, false);
   }
   return undefined;
 }

@@ -41,7 +41,7 @@ const SOLID = 0.85;
 /** As shares of the line's height, on each side. */
 const MOST_PADDING = 0.25;
 const HALF_A_GLYPH = 0.4;
-const A_THIN_DIGIT = 0.25;
+const AN_ACCENT = 0.2;
 
 /**
  * Readers pad their boxes, each by its own amount, and the end of a line may be a guess. This takes
@@ -87,12 +87,14 @@ export function fitToInk(
     const best = { width: 0, end: 0 };
     const stride = step / 2;
     // The guess may fall inside the first digit, and a "1" is followed by a gap almost like a space.
-    const start = atSpace && !inGap(side, 0) ? -A_THIN_DIGIT * size : 0;
+    const start = atSpace ? -HALF_A_GLYPH * size : 0;
     for (let inset = start; inset <= doubt; inset += stride) {
       if (!inGap(side, inset)) continue;
       let from = inset;
       while (from > -size && inGap(side, from - stride)) from -= stride;
       while (inset < doubt + size && inGap(side, inset + stride)) inset += stride;
+      // After a lone digit, the next gap is the reader's padding.
+      if (inset + stride >= line.width) break;
       if (!atSpace) return inset - stride;
       // Serifs and italics reach into a space.
       const end = Math.max((from + inset) / 2, inset - 0.2 * size);
@@ -107,9 +109,29 @@ export function fitToInk(
     return (isSideways(side) && nearestGap(side)) || padding(side);
   }
 
+  /** Unlike a stroke, a table's rule runs on past an end of the line. */
+  function isRule(side: Side, inset: number): boolean {
+    const end = line.width / 2;
+    const place = bounds[side] - OUTWARD[side] * inset;
+    const share = (left: number, right: number) =>
+      marked({ left, top: 0, right, bottom: 0 }, side, place, 12, OTHER_COLOUR);
+    return (
+      share(-end, end) >= SOLID && (share(end, end + size) === 1 || share(-end - size, -end) === 1)
+    );
+  }
+
+  /** How far a rule, or the ink of the line above or below, reaches into the box. */
+  function intrusion(side: Side): number {
+    for (let inset = MOST_PADDING * size; inset > -step; inset -= step / 2)
+      if (isRule(side, inset)) return inset + step;
+    for (let inset = -AN_ACCENT * size; inset <= MOST_PADDING * size; inset += step)
+      if (shareAt(side, inset, stroke) === 0) return Math.max(0, inset);
+    return 0;
+  }
+
   function padding(side: Side): number {
-    let clear = 0;
-    for (let inset = step; inset <= MOST_PADDING * size; inset += step) {
+    let clear = isSideways(side) ? 0 : intrusion(side);
+    for (let inset = clear + step; inset <= MOST_PADDING * size; inset += step) {
       const share = shareAt(side, inset);
       // A swatch's pixel can look clear with the tip of a stroke in it.
       if (share === 0) clear = inset - grain / 2;

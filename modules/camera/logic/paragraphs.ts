@@ -1,4 +1,4 @@
-import { boundsIn, boundsOfBox, clamp, ratio, turnBetween } from './geometry';
+import { boundsIn, boundsOfBox, clamp, ratio, sum, turnBetween } from './geometry';
 import { indexByPlace, type Near } from './nearby';
 import { chains, glyphSize, type Piece } from './pieces';
 import { isAllCapitals, joinText, readsRightToLeft, SQUARE_GLYPH, UNSPACED_GLYPH } from './scripts';
@@ -173,6 +173,14 @@ function alignmentOf(steps: Step[], start: Alignment, hasPrice: boolean): Alignm
 
 /** In font sizes: about eight words. */
 const PROSE_WIDTH = 24;
+const LEAST_DISHES = 3;
+
+/** On such a page a short line is more of the same, and not a sign or a dish. */
+function isMostlyProse(paragraphs: Paragraph[]): boolean {
+  const lengthOf = (some: Paragraph[]) => sum(some.map(({ text }) => text.length));
+  const prose = paragraphs.filter(({ isBodyText }) => isBodyText);
+  return prose.length > 2 && lengthOf(prose) > 0.75 * lengthOf(paragraphs);
+}
 
 /** Joins wrapped sentences, and keeps the items of a list or menu apart. */
 export function toParagraphs(lines: Piece[], priced: Set<Piece>, loose: Piece[]): Paragraph[] {
@@ -197,7 +205,7 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>, loose: Piece[])
     }
   }
 
-  return chains(lines, wraps).map((run) => {
+  const paragraphs = chains(lines, wraps).map((run): Paragraph => {
     const text = run.map((line) => line.text).reduce(joinLines);
     const before = stepTo.get(run[0]);
     const hasPrice = run.some((line) => priced.has(line));
@@ -210,11 +218,16 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>, loose: Piece[])
       !(earlier && priced.has(earlier.above));
     const own = run.slice(1).map((line) => stepTo.get(line));
     const around = [before, ...own, ...own, stepFrom.get(run.at(-1) ?? run[0])];
-    const align = alignmentOf(
-      around.filter((step) => step !== undefined),
-      readsRightToLeft(text) ? 'right' : 'left',
-      hasPrice,
-    );
+    const start = readsRightToLeft(text) ? 'right' : 'left';
+    // A list item's later lines are indented, so only their far ends line up.
+    const align =
+      startsListItem(text) && run.length > 1
+        ? start
+        : alignmentOf(
+            around.filter((step) => step !== undefined),
+            start,
+            hasPrice,
+          );
     return {
       lines: run,
       text,
@@ -222,4 +235,7 @@ export function toParagraphs(lines: Piece[], priced: Set<Piece>, loose: Piece[])
       isBodyText: !hasPrice && (describesDish || textWidth(text) > PROSE_WIDTH),
     };
   });
+  return priced.size < LEAST_DISHES && isMostlyProse(paragraphs)
+    ? paragraphs.map((paragraph) => ({ ...paragraph, isBodyText: true }))
+    : paragraphs;
 }

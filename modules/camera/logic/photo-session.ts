@@ -7,7 +7,6 @@ import { deviceReader } from '../data/device-reader';
 import { discard, makeCopy, openFile, readSwatch } from '../data/photo-files';
 import { t } from '../strings';
 import { blocksOf, groupLines, turnUpright, type Row } from './blocks';
-import type { Pixels } from './colours';
 import type { DeviceReading } from './device-reading';
 import { settledRows, withIdsOf } from './early-rows';
 import type { Bounds } from './geometry';
@@ -16,12 +15,14 @@ import { latestOnly } from './latest-only';
 import { addTurns, cropFurther, WHOLE, type Framing, type Photo } from './photo';
 import type { PhotoState, Stage } from './photo-state';
 import { chooseBlocks, listedRows, photoTexts, withCorrections } from './photo-text';
-import { colourReader } from './print';
+import { colourReader, type ColourAt } from './print';
 import { planSlots } from './slots';
 import { translateRows } from './translate-rows';
 
 const UNTRANSLATED = { translations: {}, result: undefined };
 const UNREAD = { ...UNTRANSLATED, rows: [], slots: [] };
+
+const coloursOf = async (photo: Photo) => colourReader(await readSwatch(photo), photo);
 
 /** One open photo, from its file to its translations. Whatever is done to it counts once. */
 export class PhotoSession {
@@ -175,25 +176,25 @@ export class PhotoSession {
     if (!photo) return;
 
     const asTaken = photo;
-    let swatch = readSwatch(photo);
+    let colours = coloursOf(photo);
     const early = latestOnly(async ({ rotation, lines }: Recognition) => {
-      const rows = rotation === 0 ? settledRows(groupLines(lines)) : [];
+      const rows = rotation === 0 ? settledRows(groupLines(lines, await colours)) : [];
       if (rows.length < this.state.rows.length || chooseBlocks(rows).sent.length === 0) return;
-      this.showRows(rows, asTaken, await swatch, signal);
+      this.showRows(rows, asTaken, await colours, signal);
       await this.translatePart('reading', signal);
     });
-    let [recognition] = await Promise.all([this.recognize(photo, signal, early.offer), swatch]);
+    let [recognition] = await Promise.all([this.recognize(photo, signal, early.offer), colours]);
     await early.finish();
     if (!recognition) return;
     if (recognition.rotation !== 0 && !this.turnedByHand) {
       const turn = addTurns(this.framing.turn, recognition.rotation);
       photo = await this.showCopy({ ...this.framing, turn }, signal);
       if (!photo) return;
-      [recognition, swatch] = [turnUpright(recognition), readSwatch(photo)];
+      [recognition, colours] = [turnUpright(recognition), coloursOf(photo)];
     }
 
-    const rows = groupLines(recognition.lines);
-    this.showRows(rows, photo, await swatch, signal);
+    const rows = groupLines(recognition.lines, await colours);
+    this.showRows(rows, photo, await colours, signal);
     if (signal.aborted) return;
     if (listedRows(rows).length === 0) {
       return this.update(signal, { ...UNREAD, trouble: { kind: 'no-text' } });
@@ -202,11 +203,11 @@ export class PhotoSession {
     await (this.partLanguages.size > 0 ? this.translateLastPart(signal) : this.translate(signal));
   }
 
-  private showRows(grouped: Row[], photo: Photo, swatch: Pixels, signal: AbortSignal) {
+  private showRows(grouped: Row[], photo: Photo, colourAt: ColourAt, signal: AbortSignal) {
     if (signal.aborted) return;
     const follows = this.state.rows.length > 0;
     const rows = follows ? withIdsOf(this.rowsAsRead, grouped, `${++this.layouts}`) : grouped;
-    const slots = planSlots(blocksOf(rows), photo, colourReader(swatch, photo));
+    const slots = planSlots(blocksOf(rows), photo, colourAt);
     this.rowsAsRead = rows;
     this.store.setState({ rows: withCorrections(rows, this.corrections), slots });
   }

@@ -17,6 +17,8 @@ import {
 } from './geometry';
 import { indexByPlace } from './nearby';
 import { endsInNumber, isPrice, partFromPrice, splitAtPrices } from './prices';
+import type { ColourAt } from './print';
+import { hasRuleBetween } from './table-rules';
 import { joinText, readsRightToLeft, SQUARE_GLYPH } from './scripts';
 import { fixedWidth, textWidth } from './text-width';
 
@@ -198,13 +200,14 @@ export function chains<Item>(items: Item[], next: Map<Item, Item>): [Item, ...It
   return found;
 }
 
-function joinFragments(pieces: Piece[]): Piece[] {
+function joinFragments(pieces: Piece[], colourAt?: ColourAt): Piece[] {
   const near = indexByPlace(pieces, ({ box }) => box);
   const links: { from: Piece; to: Piece; gap: number }[] = [];
   for (const from of pieces) {
     for (const to of near(from.box, (isLoneGlyph(from.text) ? 5 : 1) * from.box.height)) {
       const gap = gapToContinuation(from, to);
-      if (gap !== undefined) links.push({ from, to, gap });
+      if (gap === undefined || (colourAt && hasRuleBetween(from.box, to.box, colourAt))) continue;
+      links.push({ from, to, gap });
     }
   }
   const next = new Map<Piece, Piece>();
@@ -217,9 +220,12 @@ function joinFragments(pieces: Piece[]): Piece[] {
   return chains(pieces, next).map((run) => merge(run, run[0]));
 }
 
-export function toPieces(lines: RecognizedLine[]): Piece[] {
+export function toPieces(lines: RecognizedLine[], colourAt?: ColourAt): Piece[] {
   const read = lines.map(toPiece).filter(({ text, box }) => text !== '' && areaOf(box) >= 1);
   const whole = steadyTilts(withoutDuplicates(read));
   const inPriceList = whole.filter(({ text }) => endsInNumber(text)).length >= 3;
-  return joinFragments(whole.flatMap((piece) => splitPrices(piece, inPriceList)));
+  return joinFragments(
+    whole.flatMap((piece) => splitPrices(piece, inPriceList)),
+    colourAt,
+  );
 }

@@ -1,5 +1,13 @@
 import type { Paint } from './colours';
-import { cutText, fitText, LEADING, toUnits, type SetText, type Unit } from './fit-text';
+import {
+  cutText,
+  fitText,
+  LEADING,
+  toUnits,
+  type SetText,
+  type Space,
+  type Unit,
+} from './fit-text';
 import { boxAt, clamp, median, sizeOf, turned, type Bounds, type Box, type Size } from './geometry';
 import type { Alignment } from './paragraphs';
 import type { Slot } from './slots';
@@ -62,9 +70,13 @@ function stretch([start, end]: Range, [least, most]: Range, length: number, anch
 const ANCHORS = { left: 0, center: 0.5, right: 1 };
 const insetOf = ({ fontSize }: Slot) => 0.12 * fontSize;
 
-function spaceIn(slot: Slot, bounds: Bounds): Size {
+/** In lines. Without it, the wrapped dishes of a tight list read as one paragraph. */
+const GAP_BETWEEN_ITEMS = 0.5;
+
+function spaceIn(slot: Slot, bounds: Bounds): Space {
   const { width, height } = sizeOf(bounds);
-  return { width: Math.max(width / 2, width - 2 * insetOf(slot)), height };
+  const wrapGap = slot.block.lineBoxes.length > 1 ? 0 : GAP_BETWEEN_ITEMS;
+  return { width: Math.max(width / 2, width - 2 * insetOf(slot)), height, wrapGap };
 }
 
 function place(slot: Slot, text: SetText, limits: Bounds): Plate {

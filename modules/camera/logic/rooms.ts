@@ -52,14 +52,18 @@ function setBounds(claim: Claim, bounds: Bounds) {
   claim.area = boxAt(claim.block.box, bounds);
 }
 
-function coverOf(block: Block): Bounds {
+function coverOf(block: Block, photo: Size): Bounds {
   const margin = block.kind === 'words' ? 0.045 * block.lineHeight : 0;
-  const { width, height } = block.box;
-  return ownBounds({ width: width + 3.5 * margin, height: height + 2 * margin });
+  const cover = ownBounds(block.box);
+  for (const side of margin ? SIDES : []) {
+    const free = distanceToPhotoEdge(block.box, cover, side, photo);
+    cover[side] += OUTWARD[side] * clamp(free, 0, isSideways(side) ? 1.75 * margin : margin);
+  }
+  return cover;
 }
 
-function toClaim(block: Block): Claim {
-  const bounds = coverOf(block);
+function toClaim(block: Block, photo: Size): Claim {
+  const bounds = coverOf(block, photo);
   return { block, bounds, area: boxAt(block.box, bounds), neighbours: [], waiting: false };
 }
 
@@ -133,7 +137,7 @@ export function distanceToPhotoEdge(box: Box, bounds: Bounds, side: Side, photo:
 
 /** Shares the photo out among the blocks. Prices and marks keep their places, and get no room. */
 export function planRooms(blocks: Block[], photo: Size): Room[] {
-  const claims = blocks.map(toClaim);
+  const claims = blocks.map((block) => toClaim(block, photo));
   const plates = claims.filter(({ block }) => block.kind === 'words');
   const reach = ({ block }: Claim, side: Side) =>
     isSideways(side)
@@ -169,7 +173,7 @@ export function planRooms(blocks: Block[], photo: Size): Room[] {
   });
   // What both of two neighbours gave up, for a third's sake, would show as a strip of print.
   for (const claim of plates) {
-    const whole = coverOf(claim.block);
+    const whole = coverOf(claim.block, photo);
     for (const side of SIDES) {
       const lost = OUTWARD[side] * (whole[side] - claim.bounds[side]);
       if (lost > 0) grow(claim, side, lost, 0);

@@ -2,6 +2,7 @@ import type { Block } from './blocks';
 import type { Paint } from './colours';
 import { boundsIn, boxAt, median, sum, type Bounds, type Size } from './geometry';
 import { fitToInk, plainGround } from './ink';
+import { indexByPlace } from './nearby';
 import { swatchSize } from './photo';
 import { examinePrint, leanOf, type ColourAt, type Print } from './print';
 import { planRooms, type Room } from './rooms';
@@ -48,9 +49,16 @@ export function planSlots(blocks: Block[], photo: Size, colourAt: ColourAt): Slo
     blocks.flatMap(({ lineBoxes }) => lineBoxes),
     swatch,
   );
+  const wordingNear = indexByPlace(
+    blocks.filter(({ kind }) => kind === 'words'),
+    ({ box }) => box,
+  );
+  // Plates give way to figures, and need not to their padding.
+  const standsClear = ({ kind, cuts, box }: Block) =>
+    kind !== 'words' && cuts.length === 0 && wordingNear(box).length === 0;
   const prints = new Map<Block, Print>();
   const trimmed = blocks.map((block) => {
-    if (block.kind !== 'words' && block.cuts.length === 0) return block;
+    if (standsClear(block)) return block;
     const print = examinePrint(block.lineBoxes, swatch, lean);
     const lineBoxes = block.lineBoxes.map((line) => fitToInk(line, block.cuts, print, swatch));
     const tight = { ...block, lineBoxes, box: boxAt(block.box, boundsIn(block.box, lineBoxes)) };

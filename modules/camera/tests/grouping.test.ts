@@ -54,6 +54,17 @@ describe('wrapped text', () => {
     expect(textsOf(lines)).toEqual(['Aviso', 'cerrado por vacaciones']);
   });
 
+  test('a rule parts two cells, and a stroke as tall as the print does not', () => {
+    const cells = [
+      { text: '内用', corners: rectangle(100, 100, 160, 80) },
+      { text: '外帶', corners: rectangle(280, 100, 160, 80) },
+    ];
+    const lineDownTo = (bottom) => (x, y) =>
+      x > 266 && x < 272 && y > 104 && y < bottom ? 0 : 0xffffff;
+    expect(textsOf(cells, lineDownTo(400))).toEqual(['内用', '外帶']);
+    expect(textsOf(cells, lineDownTo(180))).toEqual(['内用外帶']);
+  });
+
   test('a word stretched across a column is closed up', () => {
     const glyphs = [...'삼계탕'].map((glyph, index) => line(glyph, 100 + 110 * index, 100));
     expect(textsOf([...glyphs, line('12,000', 500, 100), line('M E N U', 100, 400)])).toEqual([

@@ -168,6 +168,17 @@ describe('a dish and its price on one line', () => {
     },
   );
 
+  test('a price of one digit stays in sight before a wide margin', () => {
+    const printed = line('Tortilla de patatas 1', 100, 100, { size: 40 });
+    const end = printed.corners[1][0];
+    const inked = (x) => (x < end - 30 ? x > 100 && x % 12 < 8 : x > end - 14 && x < end - 4);
+    const colourAt = (x, y) => (inked(x) && y > 108 && y < 140 ? 0 : 0xffffff);
+    const padded = { ...printed, corners: rectangle(100, 100, end - 100 + 18, 48) };
+    const lines = [padded, ...stack(['Sopa 6', 'Flan 5'], 100, 400)];
+    const { plates } = overlay(lines, () => 'Omelette with potatoes and onions', colourAt);
+    expect(boundsOf(cornersOf(plates[0].box)).right).toBeLessThanOrEqual(end - 14);
+  });
+
   test('a price that starts before its estimated place keeps its first digit', () => {
     const lines = [{ text: 'Sopa de ajo 11,10', corners: rectangle(100, 100, 400, 48) }];
     const [{ box }] = overlay(lines, () => 'Soup').figures;
@@ -190,6 +201,76 @@ test('a plate covers the first glyph where the reader cut through it', () => {
     colourAt,
   );
   expect(boundsOf(cornersOf(plates[0].box)).left).toBeLessThanOrEqual(100);
+});
+
+describe('a ruled table whose boxes run into one another', () => {
+  const [TOP, PITCH] = [100, 80];
+  const rows = ['紅燒牛肉麵', '鮮蝦餛飩湯', '香菇肉羹飯'].map((text, row) => ({
+    text,
+    corners: rectangle(100, TOP + row * PITCH - [4, 16, 8][row], 300, 100),
+  }));
+  const colourAt = (x, y) => {
+    const depth = (y - TOP + PITCH) % PITCH;
+    const glyph = x > 110 && x < 390 && x % 14 < 5 && depth > 12 && depth < 72;
+    return glyph || depth < 4 || x < 90 || (x > 410 && x < 420) ? 0 : 0xffffff;
+  };
+  const { plates } = overlay(rows, () => 'Braised beef noodle soup with greens', colourAt);
+
+  test('keeps each plate in its cell, over all of its print', () => {
+    expect(plates).toHaveLength(rows.length);
+    plates.forEach(({ box }, row) => {
+      const { top, bottom } = boundsOf(cornersOf({ ...box, y: box.y - TOP - row * PITCH }));
+      expect(top).toBeGreaterThan(2);
+      expect(top).toBeLessThan(12);
+      expect(bottom).toBeGreaterThan(72);
+      expect(bottom).toBeLessThan(PITCH + 2);
+    });
+  });
+
+  test('leaves more space between wrapped dishes than between their lines', () => {
+    for (const { lines, fontSize } of plates) {
+      expect(lines.length).toBeGreaterThan(1);
+      expect(PITCH / (fontSize * LEADING) - lines.length).toBeGreaterThan(1 / 3);
+    }
+  });
+});
+
+test('the padding of a price under a dish leaves none of the dish showing', () => {
+  const lines = [
+    { text: 'Menú del día', corners: rectangle(100, 100, 400, 100) },
+    { text: '12,50 €', corners: rectangle(180, 168, 240, 110) },
+  ];
+  const inRow = (y) => (y > 120 && y < 184) || (y > 196 && y < 256);
+  const colourAt = (x, y) => (x > 110 && x < 490 && x % 14 < 5 && inRow(y) ? 0 : 0xffffff);
+  const { bottom } = boundsOf(cornersOf(overlay(lines, () => 'Set menu', colourAt).plates[0].box));
+  expect(bottom).toBeGreaterThanOrEqual(184);
+  expect(bottom).toBeLessThanOrEqual(196);
+});
+
+test('an accent at the edge of a tight box is covered', () => {
+  const inRow = (y) => (y > 99 && y < 110) || (y > 118 && y < 200);
+  const colourAt = (x, y) => (x > 100 && x < 500 && x % 14 < 5 && inRow(y) ? 0 : 0xffffff);
+  const lines = [{ text: 'ÉTÉ À NÎMES', corners: rectangle(100, 100, 400, 100) }];
+  const [{ box }] = overlay(lines, () => 'Summer', colourAt).plates;
+  expect(boundsOf(cornersOf(box)).top).toBeLessThanOrEqual(99);
+});
+
+test('print that fills the photo gets a plate inside it', () => {
+  const lines = [{ text: 'Gran liquidación', corners: rectangle(0, 0, PHOTO.width, 300) }];
+  const [{ box }] = overlay(lines, () => 'Great clearance sale').plates;
+  const { left, top, right } = boundsOf(cornersOf(box));
+  expect(Math.min(left, top, PHOTO.width - right)).toBeGreaterThanOrEqual(0);
+});
+
+test('a page of prose is set in one weight, and its list items from their numbers', () => {
+  const full = 'Los viajeros deben conservar su billete hasta la salida de la';
+  const items = [1, 2, 3].flatMap((number) => [
+    line(`${number}. ${full}`, 1200, 100 + 120 * number, { anchor: 1 }),
+    line(full.toLowerCase(), 1200, 140 + 120 * number, { anchor: 1 }),
+  ]);
+  const { plates } = overlay([line('Notas:', 200, 100), ...items], (text) => text);
+  expect(plates.map(({ weight }) => weight)).toEqual(Array(4).fill('regular'));
+  expect(plates.slice(1).map(({ align }) => align)).toEqual(Array(3).fill('left'));
 });
 
 test('a list keeps its margin and nearly one size of type, whatever the lengths', () => {

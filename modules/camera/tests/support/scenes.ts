@@ -63,13 +63,13 @@ export function photographed(lines, { degrees = 0, lean = [0, 0] }) {
   return lines.map(({ text, corners }) => ({ text, corners: corners.map(project) }));
 }
 
-export const textsOf = (lines) => groupLines(lines).map((row) => rowText(row));
+export const textsOf = (lines, colourAt) => groupLines(lines, colourAt).map((row) => rowText(row));
 
 export const PHOTO = { width: 2000, height: 2000 };
 
 /** The plates for these lines on white paper, and the blocks that got none. */
 export function overlay(lines, translate, colourAt = () => 0xffffff) {
-  const blocks = blocksOf(groupLines(lines));
+  const blocks = blocksOf(groupLines(lines, colourAt));
   const plates = planSlots(blocks, PHOTO, colourAt).map((slot) => ({
     ...setPlate(slot, translate(slot.block.text), PHOTO),
     source: slot.block.text,
