@@ -10,8 +10,8 @@ import { space, themedStyles } from '@/lib/theme';
 import { MAX_IMAGE_PIXELS } from '@/schemas/recognition';
 import { useCameraPair } from '../data/camera-pair';
 import { entriesOf } from '../logic/entries';
-import type { Bounds } from '../logic/geometry';
 import { MAX_FILE_BYTES } from '../logic/image-file';
+import { WHOLE } from '../logic/photo';
 import type { PhotoSession } from '../logic/photo-session';
 import { useT } from '../strings';
 import { AllTextSheet } from './AllTextSheet';
@@ -21,7 +21,6 @@ import { PhotoCanvas } from './PhotoCanvas';
 import { PhotoNotices } from './PhotoNotices';
 import { Toolbar, type Tool } from './Toolbar';
 
-const FIRST_CROP: Bounds = { left: 0.1, top: 0.1, right: 0.9, bottom: 0.9 };
 const LIMITS = { megabytes: MAX_FILE_BYTES / 1e6, megapixels: MAX_IMAGE_PIXELS / 1e6 };
 
 interface PhotoResultProps {
@@ -39,7 +38,7 @@ export function PhotoResult({ session, onClose, onGallery }: PhotoResultProps) {
   const entries = useMemo(() => entriesOf(state), [state]);
   const [mode, setMode] = useState<'reading' | 'cropping' | 'allText' | 'consent'>('reading');
   const [showsOriginal, setShowsOriginal] = useState(false);
-  const [part, setPart] = useState(FIRST_CROP);
+  const [part, setPart] = useState(WHOLE);
   const [selectedId, select] = useState<string>();
   const { photo, slots, trouble, result } = state;
 
@@ -69,7 +68,7 @@ export function PhotoResult({ session, onClose, onGallery }: PhotoResultProps) {
   const backToReading = () => setMode('reading');
   function finishCrop(reframe?: () => Promise<void>) {
     void reframe?.();
-    setPart(FIRST_CROP);
+    setPart(WHOLE);
     backToReading();
   }
 
