@@ -43,6 +43,7 @@ export const { t, useT } = defineStrings('camera', {
   readAs: 'From {{language}}',
   alreadyInTarget: 'This text is already in {{language}}.',
   onlyFigures: 'There are only numbers here, and nothing to translate.',
+  tinyPrint: 'This print is very small, so prices may be misread. Crop to a part, or get closer.',
   failedBlocks_one: '{{count}} block was not translated',
   failedBlocks_other: '{{count}} blocks were not translated',
   leftOutBlocks:

@@ -1,6 +1,7 @@
 import { countChars, MAX_PHOTO_BLOCKS, MAX_PHOTO_CHARS } from '@/schemas/limits';
 import type { TranslatedBlock } from '@/schemas/translation';
 import { rowText, type Block, type Row } from './blocks';
+import { median, type Size } from './geometry';
 
 export type Translations = Readonly<Record<string, TranslatedBlock | undefined>>;
 
@@ -20,6 +21,13 @@ export function chooseBlocks(rows: Row[]): { sent: Block[]; leftOut: Block[] } {
     leftOut: wording.slice(end),
   };
 }
+
+/** In pixels, and as a share of a long photo's side. Below them readers drop commas and swap digits. */
+const TINY_LINE = { pixels: 13, share: 1 / 200 };
+
+export const hasTinyPrint = (rows: Row[], { width, height }: Size) =>
+  median(rows.map(({ block }) => block.lineHeight)) <
+  Math.max(TINY_LINE.pixels, TINY_LINE.share * Math.max(width, height));
 
 /** Stray dots and arrows would only clutter a list. */
 export const listedRows = <Item extends Row>(rows: Item[]) =>

@@ -1,7 +1,10 @@
 import type { Point } from '@/schemas/recognition';
 import { clamp, sizeOf, toFrame, type Bounds, type Box, type Size } from './geometry';
 
-/** The photo is drawn centred in its view, enlarged `scale` times and moved by `x` and `y`. */
+/**
+ * The photo is drawn centred in its view, enlarged `scale` times and moved by `x` and `y` times its
+ * `fit`. So the same part stays in view when a notice takes some of the view's height.
+ */
 export interface Zoom {
   scale: number;
   x: number;
@@ -19,6 +22,8 @@ export interface Viewport {
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_ZOOM = 8;
 const MAX_OPENING_ZOOM = 2.5;
+/** Height over width. Shown whole, a longer receipt or screenshot is only a sliver. */
+const SCROLL_SHAPE = 4;
 
 export function viewportFor(view: Size, photo: Size): Viewport {
   const fit = Math.min(view.width / photo.width, view.height / photo.height);
@@ -26,10 +31,10 @@ export function viewportFor(view: Size, photo: Size): Viewport {
 }
 
 /** Keeps the photo's edges from being dragged into the view. */
-export function keepInView({ scale, x, y }: Zoom, { view, fitted }: Viewport): Zoom {
+export function keepInView({ scale, x, y }: Zoom, { view, fitted, fit }: Viewport): Zoom {
   'worklet';
-  const spareX = Math.max(0, (fitted.width * scale - view.width) / 2);
-  const spareY = Math.max(0, (fitted.height * scale - view.height) / 2);
+  const spareX = Math.max(0, (fitted.width * scale - view.width) / 2 / fit);
+  const spareY = Math.max(0, (fitted.height * scale - view.height) / 2 / fit);
   return { scale, x: clamp(x, -spareX, spareX), y: clamp(y, -spareY, spareY) };
 }
 
@@ -37,8 +42,8 @@ export function keepInView({ scale, x, y }: Zoom, { view, fitted }: Viewport): Z
 export function zoomAt(zoom: Zoom, factor: number, point: Point, viewport: Viewport): Zoom {
   'worklet';
   const scale = clamp(zoom.scale * factor, 1, MAX_ZOOM);
-  const x = point[0] - viewport.view.width / 2;
-  const y = point[1] - viewport.view.height / 2;
+  const x = (point[0] - viewport.view.width / 2) / viewport.fit;
+  const y = (point[1] - viewport.view.height / 2) / viewport.fit;
   const change = scale / zoom.scale;
   return keepInView(
     { scale, x: x - (x - zoom.x) * change, y: y - (y - zoom.y) * change },
@@ -49,20 +54,24 @@ export function zoomAt(zoom: Zoom, factor: number, point: Point, viewport: Viewp
 export function toPhotoPoint(point: Point, zoom: Zoom, { view, fitted, fit }: Viewport): Point {
   'worklet';
   return [
-    ((point[0] - view.width / 2 - zoom.x) / zoom.scale + fitted.width / 2) / fit,
-    ((point[1] - view.height / 2 - zoom.y) / zoom.scale + fitted.height / 2) / fit,
+    ((point[0] - view.width / 2 - zoom.x * fit) / zoom.scale + fitted.width / 2) / fit,
+    ((point[1] - view.height / 2 - zoom.y * fit) / zoom.scale + fitted.height / 2) / fit,
   ];
 }
 
-/** Brings a distant sign or page closer, with all of its text still in view. */
+/** Brings a distant sign or page closer, with all its text in view. A long one opens at its top. */
 export function zoomOnto(text: Bounds, viewport: Viewport): Zoom {
   const { view, fitted, fit } = viewport;
+  if (fitted.height > SCROLL_SHAPE * fitted.width) {
+    const scale = Math.min(MAX_ZOOM, view.width / fitted.width);
+    return keepInView({ scale, x: 0, y: Infinity }, viewport);
+  }
   const { width, height } = sizeOf(text);
   const filling = Math.min(view.width / width, view.height / height) / fit;
   const scale = Math.min(MAX_OPENING_ZOOM, 0.92 * filling);
   if (!(scale > 1.15)) return UNZOOMED;
-  const x = scale * (fitted.width / 2 - (fit * (text.left + text.right)) / 2);
-  const y = scale * (fitted.height / 2 - (fit * (text.top + text.bottom)) / 2);
+  const x = (scale * (fitted.width / fit - text.left - text.right)) / 2;
+  const y = (scale * (fitted.height / fit - text.top - text.bottom)) / 2;
   return keepInView({ scale, x, y }, viewport);
 }
 

@@ -8,7 +8,14 @@ import { turnNeeded } from '../logic/ml-kit-merge';
 import { evenType } from '../logic/plates';
 import { toRgb } from '../logic/print';
 import { textWidth } from '../logic/text-width';
-import { keepInView, toPhotoPoint, UNZOOMED, viewportFor, zoomAt } from '../logic/viewport';
+import {
+  keepInView,
+  toPhotoPoint,
+  UNZOOMED,
+  viewportFor,
+  zoomAt,
+  zoomOnto,
+} from '../logic/viewport';
 import { mlKitResult } from './support/ml-kit-shape';
 import {
   collisions,
@@ -362,3 +369,13 @@ test.each([[{ width: 390, height: 700 }], [{ width: 800, height: 300 }]])(
     ]);
   },
 );
+
+test('a long screenshot opens at its top, as wide as the view, and stays there', () => {
+  const viewport = viewportFor({ width: 390, height: 600 }, { width: 600, height: 4000 });
+  const zoom = zoomOnto({ left: 30, top: 40, right: 570, bottom: 3950 }, viewport);
+  const topRight = toPhotoPoint([390, 0], zoom, viewport);
+  expect(topRight).toEqual([expect.closeTo(600), expect.closeTo(0)]);
+
+  const underNotice = viewportFor({ width: 390, height: 520 }, { width: 600, height: 4000 });
+  expect(toPhotoPoint([0, 0], zoom, underNotice)[1]).toBeCloseTo(0);
+});

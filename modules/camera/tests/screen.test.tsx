@@ -68,6 +68,16 @@ test('a screen reader walks the dishes with their prices, and can open one', asy
   expect(await screen.findByTestId('block-translation')).toHaveTextContent('de: Flan');
 });
 
+test.each([
+  [8, 1],
+  [14, 0],
+])('print %i pixels high gets %i warning that it may be misread', async (size, warnings) => {
+  await start();
+  await pick([line('Sopa de ajo', 100, 100, { size }), line('Flan', 100, 150, { size })]);
+  await screen.findByTestId('photo-summary', {}, WAIT);
+  expect(screen.queryAllByTestId('tiny-print')).toHaveLength(warnings);
+});
+
 test('every result offers a second reading, which asks before the photo is sent', async () => {
   await start();
   await pick(MENU);

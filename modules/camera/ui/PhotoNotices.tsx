@@ -12,6 +12,7 @@ import { MAX_PHOTO_CHARS } from '@/schemas/limits';
 import type { Entry, Status } from '../logic/entries';
 import type { PhotoSession } from '../logic/photo-session';
 import type { PhotoState } from '../logic/photo-state';
+import { hasTinyPrint } from '../logic/photo-text';
 import { useT } from '../strings';
 
 const QUOTED_CHARACTERS = 30;
@@ -58,9 +59,10 @@ function Progress({ state: { stage, preparing }, entries, onCancel }: NoticeProp
   );
 }
 
-function Summary({ session, state: { result }, entries, pair, onSecondReading }: NoticeProps) {
+function Summary({ session, state, entries, pair, onSecondReading }: NoticeProps) {
   const t = useT();
   const common = useCommon();
+  const { photo, result } = state;
   const failed = withStatus(entries, 'failed').length;
   const [firstLeftOut] = withStatus(entries, 'leftOut');
   const summary = !result
@@ -86,6 +88,9 @@ function Summary({ session, state: { result }, entries, pair, onSecondReading }:
             testID="retry"
           />
         </NoteCard>
+      )}
+      {photo && hasTinyPrint(entries, photo) && (
+        <NoteCard icon="zoom-in" tone="amber" testID="tiny-print" title={t('tinyPrint')} />
       )}
       {firstLeftOut && (
         <NoteCard

@@ -34,6 +34,7 @@ interface ZoomViewProps {
 
 /** Photo and plates are one layer under one transform, so no gesture can part them. */
 export function ZoomView({ viewport, resting, onTap, onZoom, children }: ZoomViewProps) {
+  const { fit } = viewport;
   const zoom = useSharedValue({ ...UNZOOMED });
   useEffect(() => zoom.set(withTiming({ ...resting })), [zoom, resting]);
   useAnimatedReaction(
@@ -50,7 +51,7 @@ export function ZoomView({ viewport, resting, onTap, onZoom, children }: ZoomVie
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
       const { scale, x, y } = zoom.get();
-      zoom.set(keepInView({ scale, x: x + changeX, y: y + changeY }, viewport));
+      zoom.set(keepInView({ scale, x: x + changeX / fit, y: y + changeY / fit }, viewport));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -67,7 +68,7 @@ export function ZoomView({ viewport, resting, onTap, onZoom, children }: ZoomVie
   const tap = Gesture.Tap()
     .maxDistance(10)
     .onEnd(({ x, y }) => {
-      const reach = TOUCH_TARGET / 2 / (viewport.fit * zoom.get().scale);
+      const reach = TOUCH_TARGET / 2 / (fit * zoom.get().scale);
       scheduleOnRN(onTap, toPhotoPoint([x, y], zoom.get(), viewport), reach);
     });
 
@@ -80,7 +81,7 @@ export function ZoomView({ viewport, resting, onTap, onZoom, children }: ZoomVie
 
   const transform = useAnimatedStyle(() => {
     const { scale, x, y } = zoom.get();
-    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+    return { transform: [{ translateX: x * fit }, { translateY: y * fit }, { scale }] };
   });
 
   return (
