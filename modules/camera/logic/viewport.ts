@@ -22,6 +22,8 @@ export interface Viewport {
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_ZOOM = 8;
 const MAX_OPENING_ZOOM = 2.5;
+/** In view points. Coming closer than this would only hide a sign's arrows. */
+const EASY_LINE_HEIGHT = 24;
 /** Height over width. Shown whole, a longer receipt or screenshot is only a sliver. */
 const SCROLL_SHAPE = 4;
 
@@ -60,7 +62,7 @@ export function toPhotoPoint(point: Point, zoom: Zoom, { view, fitted, fit }: Vi
 }
 
 /** Brings a distant sign or page closer, with all its text in view. A long one opens at its top. */
-export function zoomOnto(text: Bounds, viewport: Viewport): Zoom {
+export function zoomOnto(text: Bounds, lineHeight: number, viewport: Viewport): Zoom {
   const { view, fitted, fit } = viewport;
   if (fitted.height > SCROLL_SHAPE * fitted.width) {
     const scale = Math.min(MAX_ZOOM, view.width / fitted.width);
@@ -68,7 +70,7 @@ export function zoomOnto(text: Bounds, viewport: Viewport): Zoom {
   }
   const { width, height } = sizeOf(text);
   const filling = Math.min(view.width / width, view.height / height) / fit;
-  const scale = Math.min(MAX_OPENING_ZOOM, 0.92 * filling);
+  const scale = Math.min(MAX_OPENING_ZOOM, 0.92 * filling, EASY_LINE_HEIGHT / (lineHeight * fit));
   if (!(scale > 1.15)) return UNZOOMED;
   const x = (scale * (fitted.width / fit - text.left - text.right)) / 2;
   const y = (scale * (fitted.height / fit - text.top - text.bottom)) / 2;

@@ -370,9 +370,16 @@ test.each([[{ width: 390, height: 700 }], [{ width: 800, height: 300 }]])(
   },
 );
 
+test('a sign opens zoomed only if its print is small', () => {
+  const viewport = viewportFor({ width: 400, height: 600 }, PHOTO);
+  const text = { left: 600, top: 600, right: 1400, bottom: 1400 };
+  expect(zoomOnto(text, 40, viewport).scale).toBeGreaterThan(2);
+  expect(zoomOnto(text, 150, viewport)).toEqual(UNZOOMED);
+});
+
 test('a long screenshot opens at its top, as wide as the view, and stays there', () => {
   const viewport = viewportFor({ width: 390, height: 600 }, { width: 600, height: 4000 });
-  const zoom = zoomOnto({ left: 30, top: 40, right: 570, bottom: 3950 }, viewport);
+  const zoom = zoomOnto({ left: 30, top: 40, right: 570, bottom: 3950 }, 30, viewport);
   const topRight = toPhotoPoint([390, 0], zoom, viewport);
   expect(topRight).toEqual([expect.closeTo(600), expect.closeTo(0)]);
 

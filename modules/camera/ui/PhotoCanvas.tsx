@@ -4,7 +4,7 @@ import { space } from '@/lib/theme';
 import type { Point } from '@/schemas/recognition';
 import { rowText } from '../logic/blocks';
 import type { Entry } from '../logic/entries';
-import { boundsIn, type Size } from '../logic/geometry';
+import { boundsIn, median, type Size } from '../logic/geometry';
 import type { Photo } from '../logic/photo';
 import type { Slot } from '../logic/slots';
 import { nearestTo, UNZOOMED, viewportFor, zoomOnto } from '../logic/viewport';
@@ -55,7 +55,8 @@ function Overlaid(props: PhotoCanvasProps & { view: Size }) {
   if (opening.slots !== whole || opening.width !== view.width) {
     const text = boundsIn({ x: 0, y: 0, angle: 0 }, entries.flatMap(withRoomToGrow));
     const hasText = !props.stillReading && entries.length > 0;
-    const zoom = hasText ? zoomOnto(text, viewport) : { ...UNZOOMED };
+    const lineHeight = median(entries.map(({ block }) => block.lineHeight));
+    const zoom = hasText ? zoomOnto(text, lineHeight, viewport) : { ...UNZOOMED };
     const stays =
       hasText && opening.width === view.width && zoom.scale === 1 && opening.zoom.scale === 1;
     setOpening({ slots: whole, width: view.width, zoom: stays ? opening.zoom : zoom });
