@@ -20,6 +20,9 @@ export interface EngineProcessOptions {
 /** For an engine that streams through its weights: on Linux, large pages save it about a tenth. */
 export const LARGE_PAGES = { GLIBC_TUNABLES: 'glibc.malloc.hugetlb=1' };
 
+/** A child that has not dropped a call this long after its abort is hung, not loading a model. */
+const HUNG_AFTER_MS = 120_000;
+
 /** An engine in a child process behind a bounded queue. It starts on demand, and after a crash. */
 export class EngineProcess<Request, Reply, Part = never> {
   private child: ChildProcess | undefined;
@@ -61,7 +64,11 @@ export class EngineProcess<Request, Reply, Part = never> {
     const child = (this.child ??= this.start());
     const id = this.nextId++;
     const send = (message: ToWorker<Request>) => child.send(message, () => undefined);
-    const abort = () => send({ kind: 'abort', id });
+    let watchdog: NodeJS.Timeout | undefined;
+    const abort = () => {
+      send({ kind: 'abort', id });
+      watchdog = setTimeout(() => this.stop(), HUNG_AFTER_MS);
+    };
     job.signal.addEventListener('abort', abort);
     return new Promise<Reply>((resolve, reject) => {
       this.listeners.set(id, (message) => {
@@ -72,6 +79,7 @@ export class EngineProcess<Request, Reply, Part = never> {
       });
       send({ kind: 'call', id, request, pro: job.pro });
     }).finally(() => {
+      clearTimeout(watchdog);
       this.listeners.delete(id);
       job.signal.removeEventListener('abort', abort);
     });
