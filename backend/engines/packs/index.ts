@@ -25,7 +25,7 @@ import { assemblePack, packSchema, type Pack } from './pack-file';
 /** Inside the app's 8 s timeout. */
 const BUILD_WAIT_MS = 4_000;
 /** Stands for a model's size until it has been built. */
-const USUAL_BYTES = { basic: 80e6, default: 90e6 };
+const USUAL_BYTES = { basic: 86e6, default: 100e6 };
 
 const LANGUAGES_WITH_MODELS = [
   ...new Set([...OPUS_MT, T5_SMALL].flatMap(({ sources, targets }) => [...sources, ...targets])),

@@ -11,7 +11,7 @@ import { CHECK_TEXT, checkPicture } from './check-picture';
 import type { Reader, ReadRequest } from './types';
 
 const MODELS = [PADDLE_DETECTOR, PADDLE_RECOGNIZER];
-/** More than this would wait past the app's timeout. */
+/** At about a second a photo, more would wait longer than a retry takes. */
 const MAX_WAITING = 6;
 
 export function createReader({ config, log, models }: EngineContext): Reader {
