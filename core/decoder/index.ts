@@ -6,6 +6,7 @@ import { languageTokens, type LanguagePair } from './prompt';
 import { releaseGraphs, type Graphs, type Session, type TensorClass } from './runtime';
 import { Scheduler, type Urgency } from './scheduler';
 import { StockBatch } from './stock-batch';
+import { needsQuotes, quote, unquote } from './t5-quotes';
 import { fillT5Gaps } from './t5-spelling';
 import { isLegible, makeReadable } from './unknown-characters';
 import { GAP, Vocabulary } from './vocabulary';
@@ -53,7 +54,10 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
     urgency: Urgency = {},
   ): Promise<string> {
     const { lead, opening } = languageTokens(card.architecture, vocabulary, pair);
-    const text = makeReadable(sentence, vocabulary);
+    const quoted = card.architecture === 't5' && needsQuotes(sentence, pair.target);
+    const read = (ids: number[]) =>
+      quoted ? unquote(vocabulary.decode(ids)) : vocabulary.decode(ids);
+    const text = makeReadable(quoted ? quote(sentence) : sentence, vocabulary);
     if (!text.legible) return sentence;
     if (text.ids.length > MAX_SOURCE_TOKENS) {
       const halves = halve(sentence).map((half) => translate(half, pair, urgency));
@@ -66,14 +70,14 @@ export async function loadDecoder(source: ModelSource): Promise<Decoder> {
       cap: outputCap(text.ids.length),
       isDoubtful: (written: number[]) =>
         written.length <= OPENING_TOKENS &&
-        FALSE_START.test(vocabulary.decode(written)) &&
+        FALSE_START.test(read(written)) &&
         /^\p{L}/u.test(sentence),
       isAnswer(written: number[]) {
-        const output = vocabulary.decode(written);
+        const output = read(written);
         return isLegible(output) && !staysInSource(sentence, output, pair);
       },
     };
-    const output = vocabulary.decode(await scheduler.generate(prompt, urgency));
+    const output = read(await scheduler.generate(prompt, urgency));
     const translation = text.restore(
       card.architecture === 't5' ? fillT5Gaps(output, pair.target) : output,
     );

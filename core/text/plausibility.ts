@@ -24,6 +24,10 @@ const missingFrom = (a: Set<string>, b: Set<string>) => [...b].filter((word) => 
 /** Between close relatives, such as Hindi and Marathi, everyday words prove nothing. */
 const canTell = ({ source, target }: Pair) => [source, target].includes('en') && hasProfile(target);
 
+/** Words that both languages have, such as "was" in English and German, show nothing. */
+const showsTarget = (output: string, { source, target }: Pair) =>
+  [...wordsOf(output)].some((word) => cluesIn(word)(target).words > cluesIn(word)(source).words);
+
 /**
  * A model now and then answers with another sentence of the source's language. Names and dishes
  * merely pass through, so only the words that the output adds can show this.
@@ -38,7 +42,7 @@ function isRewording(text: string, output: string, { source, target }: Pair): bo
     inAdded(source).words > 0 &&
     inAdded(source).foreignLetters === 0 &&
     inWhole(source).words >= 2 &&
-    inWhole(target).words === 0
+    !showsTarget(output, { source, target })
   );
 }
 

@@ -42,6 +42,14 @@ test('t5-small translates, and keeps what it has no letters for', async (t) => {
   assert.match(await french.translate('Christmas is in December.'), /^Noël/);
 });
 
+test('t5-small translates a complaint about a hotel, and writes no review', async (t) => {
+  const dir = packagePath('.test-models/google-t5/t5-small');
+  const german = start(t, { dir, architecture: 't5' }, { source: 'en', target: 'de' });
+  assert.match(await german.translate('The bathroom is dirty.'), /^Das Bad\S* ist schmutzig\.$/);
+  assert.match(await german.translate('The waiter was rude'), /^Der Kellner war unhöflich/);
+  assert.match(await german.translate("There's no hot water in the room."), /kein heißes Wasser/);
+});
+
 test('t5-small answers where greedy decoding rambles or stays in English', async (t) => {
   const dir = packagePath('.test-models/google-t5/t5-small');
   const french = start(t, { dir, architecture: 't5' }, { source: 'en', target: 'fr' });
