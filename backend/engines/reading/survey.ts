@@ -5,8 +5,9 @@ import { across, cropColumn, facing, QUARTER_TURN, reversed, type Strip } from '
 import { isSure, lettersIn, weightOf, type Line } from './trust';
 
 const FAINT_TRACE = 0.15;
-/** As a share of the sample. */
+/** As shares of the sample. */
 const CLEAR_WORDS = 0.4;
+const MOST = 0.62;
 /** A strip this much taller than wide runs down the photo; a squarer one is a short word. */
 export const COLUMN_RATIO = 1.4;
 const UPRIGHT_IN_COLUMNS = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
@@ -58,7 +59,7 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
   ];
   // Most of the sample read well, so no other way up or alphabet need be tried.
   // With the alphabet known less will do, since upside down hardly anything reads.
-  const enough = strips.length * (given ? 0.35 : 0.62);
+  const enough = strips.length * (given ? 0.35 : MOST);
 
   let best: Survey & { score: number } = {
     heading: 0,
@@ -67,8 +68,14 @@ export async function survey(context: Context, found: Strip[], given?: Alphabet)
   };
   if (context.paddle && (!given || given.inPaddle)) {
     for (const way of ways) {
-      const lines = await readWithPaddle(context, way.strips.map(wholeIfShort));
-      const score = sum(lines.map((line) => weightOf(line))) * way.favour;
+      const lines: Line[] = [];
+      let score = 0;
+      for (const strip of way.strips) {
+        lines.push(...(await readWithPaddle(context, [wholeIfShort(strip)])));
+        score += weightOf(lines.at(-1)!) * way.favour;
+        // The rest of the sample could not outweigh these, and the first plates wait for it.
+        if (way.heading === 0 && score >= strips.length * MOST && lines.every(isSure)) break;
+      }
       if (score <= best.score) continue;
       const columns = way.heading !== 0 && (await areColumns(context, lines));
       best = { heading: way.heading - (columns ? QUARTER_TURN : 0), score };
