@@ -56,7 +56,7 @@ export async function readWithTesseract(
   stretch = 1,
 ) {
   const room = ROOM_FOR_MARKS[paddle ? 'detected' : 'guessed'];
-  const crops = strips.map((strip) => {
+  const crops = strips.map((strip) => () => {
     const roomy = padded(strip, 0, strip.thickness * room);
     return crop(photo, roomy, Math.round(LINE_HEIGHT * (1 + 2 * room)), stretch);
   });

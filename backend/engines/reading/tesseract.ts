@@ -50,14 +50,15 @@ export function openTesseract({ folder, gzip }: TesseractData) {
 
   /** Reads every line in each alphabet: `result[alphabet][line]`. One call at a time. */
   async function read(
-    lines: Pixels[],
+    lines: (() => Pixels)[],
     alphabets: string[],
     signal: AbortSignal,
   ): Promise<Reading[][]> {
-    const files = lines.map(cleanLine);
+    // Each is cut out and cleaned when its turn comes, while the other workers read.
+    const files: Buffer[] = [];
     const results = alphabets.map(() => [] as Reading[]);
     // A switch of alphabet costs more than a line, so several alphabets are shared out whole.
-    const indices = [...files.keys()];
+    const indices = [...lines.keys()];
     const shares = alphabets.length > 1 ? [indices] : indices.map((index) => [index]);
     const tasks = alphabets.flatMap((data, which) =>
       shares.map((share) => ({ data, which, share })),
@@ -68,8 +69,9 @@ export function openTesseract({ folder, gzip }: TesseractData) {
           const worker = await workerFor(slot, task.data);
           for (const index of task.share) {
             signal.throwIfAborted();
+            const file = (files[index] ??= cleanLine(lines[index]!()));
             const recognize = async (settings = {}) =>
-              (await worker.recognize(files[index]!, settings)).data;
+              (await worker.recognize(file, settings)).data;
             const first = await recognize();
             // Tesseract's own layout step now and then finds nothing in a clear line.
             const again = alphabets.length === 1 && first.text.trim() === '';
