@@ -25,8 +25,11 @@ const missingFrom = (a: Set<string>, b: Set<string>) => [...b].filter((word) => 
 const canTell = ({ source, target }: Pair) => [source, target].includes('en') && hasProfile(target);
 
 /** Words that both languages have, such as "was" in English and German, show nothing. */
-const showsTarget = (output: string, { source, target }: Pair) =>
-  [...wordsOf(output)].some((word) => cluesIn(word)(target).words > cluesIn(word)(source).words);
+const showsTarget = (words: Set<string>, { source, target }: Pair) =>
+  [...words].some((word) => {
+    const inWord = cluesIn(word);
+    return inWord(target).words > inWord(source).words;
+  });
 
 /**
  * A model now and then answers with another sentence of the source's language. Names and dishes
@@ -42,7 +45,7 @@ function isRewording(text: string, output: string, { source, target }: Pair): bo
     inAdded(source).words > 0 &&
     inAdded(source).foreignLetters === 0 &&
     inWhole(source).words >= 2 &&
-    !showsTarget(output, { source, target })
+    !showsTarget(after, { source, target })
   );
 }
 
